@@ -1,0 +1,44 @@
+import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { Db } from './database';
+
+// Lists travel as one JSON parameter: one round trip, and no limit on their length.
+
+export const isAnyOf = (column: SQLWrapper, values: readonly string[]): SQL =>
+  sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+
+/**
+ * Inserts the rows, or updates those that exist and meet `onlyIf`. Only the
+ * columns that the first row has are written.
+ */
+export async function upsertRows<T extends SQLiteTable>(
+  db: Db,
+  table: T,
+  rows: readonly T['$inferInsert'][],
+  onlyIf: SQL = sql`true`,
+): Promise<void> {
+  const [first] = rows;
+  if (!first) {
+    return;
+  }
+  const columns = Object.entries(getTableColumns(table)).filter(
+    ([key]) => key in first,
+  );
+  const values = rows.map((row: Record<string, unknown>) =>
+    columns.map(([key, column]) =>
+      row[key] === null ? null : column.mapToDriverValue(row[key]),
+    ),
+  );
+  const list = (item: (name: string, index: number) => string): SQL =>
+    sql.raw(
+      columns
+        .map(([, column], index) => item(`"${column.name}"`, index))
+        .join(),
+    );
+
+  await db.run(sql`
+    insert into ${table} (${list(name => name)})
+    select ${list((_, index) => `value ->> ${index}`)}
+    from json_each(${JSON.stringify(values)}) where true
+    on conflict do update set ${list(name => `${name} = excluded.${name}`)} where ${onlyIf}`);
+}

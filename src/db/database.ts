@@ -1,0 +1,52 @@
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { createQueue } from '../domain/queue';
+import type { SqlDriver, SqlValue } from '../ports/SqlDriver';
+import { migrate } from './migrations/migrate';
+
+/** What repositories query through. */
+export type Db = SqliteRemoteDatabase;
+
+/** Jobs run one at a time, so calling either method from inside a job deadlocks. */
+export interface Database {
+  read<T>(job: (db: Db) => PromiseLike<T>): Promise<T>;
+  transaction<T>(job: (db: Db) => Promise<T>): Promise<T>;
+}
+
+const connect = (driver: SqlDriver): Db =>
+  drizzle(async (statement, params, method) => {
+    if (method === 'run') {
+      await driver.run(statement, params);
+      return { rows: [] };
+    }
+    const rows = await driver.query(statement, params);
+    // For `get`, the proxy wants the row itself, or undefined.
+    return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
+  });
+
+export async function openDatabase(driver: SqlDriver): Promise<Database> {
+  const db = connect(driver);
+  const enqueue = createQueue();
+  try {
+    await migrate(db);
+  } catch (error) {
+    await driver.close();
+    throw error;
+  }
+
+  return {
+    read: job => enqueue(() => job(db)),
+    transaction: job =>
+      enqueue(async () => {
+        await driver.run('begin immediate', []);
+        try {
+          const result = await job(db);
+          await driver.run('commit', []);
+          return result;
+        } catch (error) {
+          // On a full disk SQLite has rolled back already, and says so by failing.
+          await driver.run('rollback', []).catch(() => undefined);
+          throw error;
+        }
+      }),
+  };
+}

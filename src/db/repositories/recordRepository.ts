@@ -1,0 +1,55 @@
+import { and, eq, type SQL } from 'drizzle-orm';
+import { isAnyOf } from '../bulk';
+import type { Db } from '../database';
+import {
+  RECORD_KINDS,
+  recordKinds,
+  type RecordKind,
+  type RecordOf,
+  type RecordTable,
+} from '../recordKinds';
+import { positions } from '../schema/records';
+
+export const ORDERED_KINDS: RecordKind[] = RECORD_KINDS.filter(
+  kind => kind !== 'position' && 'sortIndex' in recordKinds[kind].table,
+);
+
+/** Whole records, deleted ones too unless `where` leaves them out. */
+export async function findRecords<K extends RecordKind>(
+  db: Db,
+  kind: K,
+  where?: SQL,
+): Promise<RecordOf<K>[]> {
+  const table: RecordTable = recordKinds[kind].table;
+  return (await db.select().from(table).where(where)) as RecordOf<K>[];
+}
+
+export const getRecords = <K extends RecordKind>(
+  db: Db,
+  kind: K,
+  ids: readonly string[],
+): Promise<RecordOf<K>[]> =>
+  findRecords(db, kind, isAnyOf(recordKinds[kind].table.id, ids));
+
+export async function getLiveRecord<K extends RecordKind>(
+  db: Db,
+  kind: K,
+  id: string,
+): Promise<RecordOf<K> | null> {
+  const [record] = await getRecords(db, kind, [id]);
+  return record?.deletedAt === null ? record : null;
+}
+
+/** Copies position records into the rows they place, where an index can order by them. */
+export async function applyPositions(
+  db: Db,
+  kind: RecordKind,
+  ids: readonly string[],
+): Promise<void> {
+  const { table } = recordKinds[kind];
+  await db
+    .update(table)
+    .set({ sortIndex: positions.sortIndex })
+    .from(positions)
+    .where(and(eq(positions.id, table.id), isAnyOf(positions.id, ids)));
+}

@@ -1,0 +1,35 @@
+import { deburr } from 'es-toolkit/string';
+
+/**
+ * Drops accents, case and the curl that iOS gives apostrophes. Upper case,
+ * because lowering Σ depends on its place in the word.
+ */
+export const fold = (text: string): string =>
+  deburr(text.normalize('NFD')).toUpperCase().replaceAll('’', "'");
+
+export const firstLine = (text: string): string =>
+  /\S.*/.exec(text)?.[0].trimEnd() ?? '';
+
+/**
+ * Cuts text into pieces of at most `limit` characters that join back into it,
+ * after white space where there is some near the limit.
+ */
+export function splitText(text: string, limit: number): [string, ...string[]] {
+  if (text.length <= limit) {
+    return [text];
+  }
+  const pieces: string[] = [];
+  for (let start = 0; start < text.length;) {
+    let piece = Array.from(text.slice(start, start + 2 * limit))
+      .slice(0, limit)
+      .join('');
+    const wordEnd =
+      Math.max(piece.lastIndexOf(' '), piece.lastIndexOf('\n')) + 1;
+    if (start + piece.length < text.length && wordEnd > piece.length * 0.8) {
+      piece = piece.slice(0, wordEnd);
+    }
+    pieces.push(piece);
+    start += piece.length;
+  }
+  return pieces as [string, ...string[]];
+}

@@ -1,0 +1,3 @@
+export type Unsubscribe = () => void;
+
+export type Subscribe<T = void> = (listener: (value: T) => void) => Unsubscribe;
