@@ -1,0 +1,33 @@
+import { readPage } from '../db/paging';
+import type { RecordStore } from '../db/recordStore';
+import { findHits, type SearchHit } from '../db/repositories/searchRepository';
+import { markMatches, searchWords, snippetOf } from '../domain/search';
+import { firstLine } from '../domain/text';
+import type { Page, SearchResult } from '../types/views';
+
+function toResult(
+  { title, body, ...hit }: SearchHit,
+  words: string[],
+): SearchResult {
+  const heading = firstLine(title);
+  return {
+    ...hit,
+    title: markMatches(heading, words),
+    snippet: body.trim() === heading ? [] : snippetOf(body, words),
+  };
+}
+
+export class SearchService {
+  constructor(private readonly records: RecordStore) {}
+
+  find(query: string, limit: number): Promise<Page<SearchResult>> {
+    const words = searchWords(query);
+    return readPage(limit, async size => {
+      const hits =
+        words.length > 0
+          ? await this.records.read(db => findHits(db, words, size))
+          : [];
+      return hits.map(hit => toResult(hit, words));
+    });
+  }
+}

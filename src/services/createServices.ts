@@ -1,0 +1,63 @@
+import { openDatabase } from '../db/database';
+import { createRecordStore, type RecordStore } from '../db/recordStore';
+import type { Ports } from '../ports/Ports';
+import { SessionService } from './focus/SessionService';
+import { StatisticsService } from './focus/StatisticsService';
+import { TimerService } from './focus/TimerService';
+import { NoteService } from './notes/NoteService';
+import { PremiumService } from './PremiumService';
+import { ProjectService } from './ProjectService';
+import { ResourceService } from './ResourceService';
+import { SearchService } from './SearchService';
+import { SettingsService } from './SettingsService';
+import { TemplateService } from './TemplateService';
+import { StepService } from './todos/StepService';
+import { TodoService } from './todos/TodoService';
+import { TrashService } from './trash/TrashService';
+
+export interface Services {
+  ports: Ports;
+  records: RecordStore;
+  settings: SettingsService;
+  projects: ProjectService;
+  todos: TodoService;
+  steps: StepService;
+  notes: NoteService;
+  resources: ResourceService;
+  templates: TemplateService;
+  trash: TrashService;
+  search: SearchService;
+  timer: TimerService;
+  sessions: SessionService;
+  statistics: StatisticsService;
+  premium: PremiumService;
+}
+
+/** Opens the local data. It waits for nothing that needs a network. */
+export async function createServices(ports: Ports): Promise<Services> {
+  const { clock } = ports;
+  const database = await openDatabase(await ports.openDatabase());
+  const records = createRecordStore(database, clock);
+  const settings = new SettingsService(records, ports);
+  const timer = new TimerService(records, settings, ports);
+  const premium = new PremiumService(ports);
+  await Promise.all([settings.load(), timer.load(), premium.load()]);
+
+  return {
+    ports,
+    records,
+    settings,
+    projects: new ProjectService(records),
+    todos: new TodoService(records, clock),
+    steps: new StepService(records),
+    notes: new NoteService(records),
+    resources: new ResourceService(records),
+    templates: new TemplateService(records),
+    trash: new TrashService(records, clock),
+    search: new SearchService(records),
+    timer,
+    sessions: new SessionService(records, clock),
+    statistics: new StatisticsService(records),
+    premium,
+  };
+}

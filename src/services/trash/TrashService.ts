@@ -1,0 +1,82 @@
+import { RETENTION_DAYS } from '../../constants/retention';
+import type { RecordOf } from '../../db/recordKinds';
+import type { RecordStore } from '../../db/recordStore';
+import {
+  getLiveRecord,
+  getRecords,
+} from '../../db/repositories/recordRepository';
+import { listDeleted } from '../../db/repositories/trashRepository';
+import type { Writer } from '../../db/Writer';
+import { DAY_MS } from '../../domain/days';
+import { LIVE } from '../../domain/drafts';
+import type { Clock } from '../../ports/Clock';
+import { UserError } from '../../types/errors';
+import type { DeletableKind, DeletedItem, Page } from '../../types/views';
+import {
+  deleteProjectContents,
+  deleteTodoContents,
+  restoreProjectContents,
+  restoreTodoContents,
+} from './cascade';
+
+type Cascade = (writer: Writer, ids: string[]) => Promise<void>;
+
+const cascades: Partial<
+  Record<DeletableKind, { remove: Cascade; restore: Cascade }>
+> = {
+  project: { remove: deleteProjectContents, restore: restoreProjectContents },
+  todo: { remove: deleteTodoContents, restore: restoreTodoContents },
+};
+
+/** The parent without which a restored record would not show anywhere. */
+const parents: {
+  [K in DeletableKind]?: (record: RecordOf<K>) => ['project' | 'todo', string];
+} = {
+  todo: todo => ['project', todo.projectId],
+  resource: resource => ['project', resource.projectId],
+  step: step => ['todo', step.todoId],
+};
+
+export class TrashService {
+  constructor(
+    private readonly records: RecordStore,
+    private readonly clock: Clock,
+  ) {}
+
+  list(limit: number): Promise<Page<DeletedItem>> {
+    const since = this.clock.now() - RETENTION_DAYS * DAY_MS;
+    return this.records.read(db => listDeleted(db, since, limit));
+  }
+
+  remove<K extends DeletableKind>(kind: K, id: string): Promise<void> {
+    return this.records.write(async writer => {
+      const record = await getLiveRecord(writer.db, kind, id);
+      if (record) {
+        await writer.save(kind, [{ ...record, deletedAt: writer.now }]);
+        await cascades[kind]?.remove(writer, [id]);
+      }
+    });
+  }
+
+  restore<K extends DeletableKind>(kind: K, id: string): Promise<void> {
+    return this.records.write(async writer => {
+      const [record] = await getRecords(writer.db, kind, [id]);
+      if (!record) {
+        throw new UserError(
+          `That was deleted over ${RETENTION_DAYS} days ago and can’t be restored.`,
+        );
+      }
+      if (record.deletedAt === null) {
+        return;
+      }
+      const parent = parents[kind]?.(record);
+      if (parent && !(await getLiveRecord(writer.db, ...parent))) {
+        throw new UserError(
+          `Its ${parent[0]} is deleted too. Restore that first.`,
+        );
+      }
+      await writer.save(kind, [{ ...record, ...LIVE }]);
+      await cascades[kind]?.restore(writer, [id]);
+    });
+  }
+}
