@@ -40,6 +40,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
+  settings: { 'import/ignore': ['node_modules'] },
   ignorePatterns: ['dist/', 'build/', 'coverage/', 'ios/Pods/', '!.*.js'],
   rules: {
     'no-void': ['error', { allowAsStatement: true }],

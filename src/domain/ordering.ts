@@ -39,3 +39,14 @@ export function placeAfter(
     }),
   );
 }
+
+/** The id of what will come just before the item that moves from one index to another. */
+export const idBefore = (
+  items: readonly { id: string }[],
+  from: number,
+  to: number,
+): string | null =>
+  items
+    .filter((_, index) => index !== from)
+    .slice(0, to)
+    .at(-1)?.id ?? null;

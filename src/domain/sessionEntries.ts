@@ -84,3 +84,12 @@ export function corrected(
   }
   return result;
 }
+
+/** The offset to show a session's end in. It differs from the start's if daylight saving changed meanwhile. */
+export const endOffsetMin = (
+  { startedAt, endedAt, utcOffsetMin }: FocusSession,
+  zone: TimeZone,
+): number =>
+  zone.utcOffsetMin(startedAt) === utcOffsetMin
+    ? zone.utcOffsetMin(endedAt)
+    : utcOffsetMin;

@@ -1,4 +1,5 @@
 import type { Day, Instant } from '../types/fields';
+import type { TemplateInput } from '../types/records';
 import { daysBetween, formatDay, wallTime } from './days';
 
 const NEARBY_DAYS: Record<number, string> = {
@@ -54,3 +55,27 @@ export function clockTime(at: Instant, utcOffsetMin: number): string {
   });
   return timeFormat.format(wallTime(at, utcOffsetMin));
 }
+
+/** "05:00". */
+export const countdownText = (seconds: number): string =>
+  [wholeMinutes(seconds), seconds % 60]
+    .map(part => String(part).padStart(2, '0'))
+    .join(':');
+
+/** The countdown as a screen reader says it. */
+export const spokenCountdown = (seconds: number): string =>
+  seconds < 60
+    ? 'Less than a minute left'
+    : `${countOf(wholeMinutes(seconds), 'minute')} left`;
+
+/** "8 todos · 1 note". */
+export const describeTemplate = ({
+  todos,
+  notes,
+  resources,
+}: TemplateInput): string =>
+  joinDetails(
+    countOf(todos.length, 'todo'),
+    notes.length > 0 && countOf(notes.length, 'note'),
+    resources.length > 0 && countOf(resources.length, 'resource'),
+  );

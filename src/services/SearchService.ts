@@ -3,7 +3,7 @@ import type { RecordStore } from '../db/recordStore';
 import { findHits, type SearchHit } from '../db/repositories/searchRepository';
 import { markMatches, searchWords, snippetOf } from '../domain/search';
 import { firstLine } from '../domain/text';
-import type { Page, SearchResult } from '../types/views';
+import type { SearchResult, SearchResults } from '../types/views';
 
 function toResult(
   { title, body, ...hit }: SearchHit,
@@ -20,14 +20,15 @@ function toResult(
 export class SearchService {
   constructor(private readonly records: RecordStore) {}
 
-  find(query: string, limit: number): Promise<Page<SearchResult>> {
+  async find(query: string, limit: number): Promise<SearchResults> {
     const words = searchWords(query);
-    return readPage(limit, async size => {
-      const hits =
-        words.length > 0
-          ? await this.records.read(db => findHits(db, words, size))
-          : [];
+    const hadWords = words.length > 0;
+    const page = await readPage(limit, async size => {
+      const hits = hadWords
+        ? await this.records.read(db => findHits(db, words, size))
+        : [];
       return hits.map(hit => toResult(hit, words));
     });
+    return { ...page, hadWords };
   }
 }

@@ -1,9 +1,11 @@
 import { openDatabase } from '../db/database';
 import { createRecordStore, type RecordStore } from '../db/recordStore';
 import type { Ports } from '../ports/Ports';
+import { CalendarService } from './CalendarService';
 import { SessionService } from './focus/SessionService';
 import { StatisticsService } from './focus/StatisticsService';
 import { TimerService } from './focus/TimerService';
+import { NoteDrafts } from './notes/NoteDrafts';
 import { NoteService } from './notes/NoteService';
 import { PremiumService } from './PremiumService';
 import { ProjectService } from './ProjectService';
@@ -19,10 +21,12 @@ export interface Services {
   ports: Ports;
   records: RecordStore;
   settings: SettingsService;
+  calendar: CalendarService;
   projects: ProjectService;
   todos: TodoService;
   steps: StepService;
   notes: NoteService;
+  noteDrafts: NoteDrafts;
   resources: ResourceService;
   templates: TemplateService;
   trash: TrashService;
@@ -41,16 +45,19 @@ export async function createServices(ports: Ports): Promise<Services> {
   const settings = new SettingsService(records, ports);
   const timer = new TimerService(records, settings, ports);
   const premium = new PremiumService(ports);
+  const notes = new NoteService(records);
   await Promise.all([settings.load(), timer.load(), premium.load()]);
 
   return {
     ports,
     records,
     settings,
+    calendar: new CalendarService(clock),
     projects: new ProjectService(records),
     todos: new TodoService(records, clock),
     steps: new StepService(records),
-    notes: new NoteService(records),
+    notes,
+    noteDrafts: new NoteDrafts(notes),
     resources: new ResourceService(records),
     templates: new TemplateService(records),
     trash: new TrashService(records, clock),

@@ -37,9 +37,14 @@ export const projectSchema = versionSchema.extend({
 });
 export type Project = z.infer<typeof projectSchema>;
 
+const intervalMessage = `Enter a whole number from 1 to ${LIMITS.repeatInterval}.`;
+
 export const repeatSchema = z.object({
   unit: z.enum(['day', 'week', 'month', 'year']),
-  interval: z.int().min(1).max(LIMITS.repeatInterval),
+  interval: z
+    .int(intervalMessage)
+    .min(1, intervalMessage)
+    .max(LIMITS.repeatInterval, intervalMessage),
   /** For weeks, 0 (Monday) to 6 (Sunday). Empty means the anchor's weekday. */
   weekdays: z.array(z.int().min(0).max(6)),
   /** The day the series counts from, so that "the 31st" outlives February. */

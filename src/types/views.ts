@@ -137,6 +137,10 @@ export interface SearchResult {
   done: boolean;
 }
 
+export interface SearchResults extends Page<SearchResult> {
+  hadWords: boolean;
+}
+
 export type DeletableKind = SearchableKind | 'template' | 'session';
 
 export interface DeletedItem {

@@ -4,7 +4,7 @@ import type { Db } from '../database';
 
 const siblingsOf = {
   todo: (id: string): SQL =>
-    sql`todos where done = 0 and projectId = (select projectId from todos where id = ${id})`,
+    sql`todos where projectId = (select projectId from todos where id = ${id})`,
   step: (id: string): SQL =>
     sql`steps where todoId = (select todoId from steps where id = ${id})`,
 };

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import type { DraftState, NoteDraft } from '../../services/notes/NoteDraft';
+import { Chip } from '../Chip';
+import { Notice } from '../Notice';
+
+const EVENT_MESSAGES: Record<NonNullable<DraftState['event']>, string> = {
+  continued:
+    'A note holds 100,000 characters, so your text goes on in this second note. Nothing was cut.',
+  keptCopy:
+    'This note also changed on another device. That version is kept in the notes list as a conflict copy.',
+  deleted: 'This note has been deleted. Type in it to bring it back.',
+};
+
+/** What the user should know about the note they are typing. */
+export function DraftNotices({
+  state,
+  draft,
+}: {
+  state: DraftState;
+  draft: NoteDraft;
+}): ReactElement {
+  return (
+    <>
+      {state.status === 'unreadable' && (
+        <Notice tone="error" message="This note didn’t load. Nothing is lost.">
+          <Chip label="Try again" onPress={() => draft.refresh()} />
+        </Notice>
+      )}
+      {state.status === 'failed' && (
+        <Notice
+          tone="error"
+          message="Couldn’t save this note. Your text is still here, and Furrow keeps trying."
+        >
+          <Chip label="Try again" onPress={() => draft.flush()} />
+        </Notice>
+      )}
+      {state.event && <Notice message={EVENT_MESSAGES[state.event]} />}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { parse } from 'chrono-node/en';
+import type { Day } from '../types/fields';
+import { DAY_MS, utcDay } from './days';
+
+export interface DatedTitle {
+  title: string;
+  dueDate: Day;
+}
+
+/** Endings that read as dates but are far more often ordinary words, fractions or durations. */
+const NOT_A_DATE =
+  /^(sun|sat|wed|now|weekend|weekday|\d{1,2}[./-]\d{1,2}([./-]\d+)?|for .*)$|\b(sec|min|hour|hr)|\d\s*[hms]$/i;
+
+/** Finds a date at the very end of a todo's title, as in "Book the venue friday". */
+export function findTrailingDate(typed: string, today: Day): DatedTitle | null {
+  const text = typed.trim();
+  const noon = new Date(Date.parse(today) + DAY_MS / 2);
+  const found = parse(
+    text,
+    { instant: noon, timezone: 0 },
+    { forwardDate: true },
+  ).at(-1);
+  if (
+    !found ||
+    found.end ||
+    found.index + found.text.length < text.length ||
+    NOT_A_DATE.test(found.text)
+  ) {
+    return null;
+  }
+
+  const { start } = found;
+  const before = text
+    .slice(0, found.index)
+    .replace(/(\s+(on|by|due))*[\s,]*$/i, '');
+  const dueDate = utcDay(
+    Date.UTC(
+      start.get('year') ?? 0,
+      (start.get('month') ?? 1) - 1,
+      start.get('day') ?? 1,
+    ),
+  );
+  if (
+    !before ||
+    dueDate < today ||
+    !(start.isCertain('day') || start.isCertain('weekday'))
+  ) {
+    return null;
+  }
+  // A due date has no time of day, so words that give one stay in the title.
+  return { title: start.isCertain('hour') ? text : before, dueDate };
+}

@@ -1,0 +1,102 @@
+import { capitalize } from 'es-toolkit/string';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileText from 'lucide-react-native/icons/file-text';
+import Folder from 'lucide-react-native/icons/folder';
+import Link from 'lucide-react-native/icons/link';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { Text as Span, View } from 'react-native';
+import { Card } from '../../../components/Card';
+import type { Glyph } from '../../../components/Icon';
+import { IconTile } from '../../../components/IconTile';
+import { layout } from '../../../components/layout';
+import { useResourceActions } from '../../../components/Resource/useResourceActions';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { joinDetails } from '../../../domain/wording';
+import { useAction } from '../../../hooks/useAction';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import type {
+  SearchableKind,
+  SearchResult,
+  TextRun,
+} from '../../../types/views';
+import { useStyles } from '../SearchScreen.styles';
+
+const GLYPHS: Record<SearchableKind, Glyph> = {
+  project: Folder,
+  todo: CircleCheck,
+  step: ListChecks,
+  note: FileText,
+  resource: Link,
+};
+
+function useOpenResult(): (result: SearchResult) => void {
+  const { navigate } = useAppNavigation();
+  const { showMenu } = useResourceActions();
+  const run = useAction();
+
+  return ({ kind, id, projectId, todoId }) => {
+    if (todoId) {
+      navigate('Todo', { id: todoId });
+    } else if (kind === 'note' || projectId === null) {
+      navigate('Note', { id, projectId });
+    } else if (kind === 'project') {
+      navigate('Project', { id });
+    } else {
+      navigate('Project', { id: projectId, segment: 'resources' });
+      run(
+        ({ resources }) =>
+          resources.get(id).then(resource => resource && showMenu(resource)),
+        'Couldn’t open that.',
+      );
+    }
+  };
+}
+
+export const ResultCard = memo(function PressableResult({
+  result,
+}: {
+  result: SearchResult;
+}): ReactElement {
+  const styles = useStyles();
+  const open = useOpenResult();
+  const { kind, done } = result;
+
+  const withMarks = (runs: TextRun[]): ReactNode =>
+    runs.map(({ text, marked }, index) =>
+      marked ? (
+        <Span key={index} style={styles.marked}>
+          {text}
+        </Span>
+      ) : (
+        text
+      ),
+    );
+
+  return (
+    <Touchable onPress={() => open(result)}>
+      <Card style={layout.row}>
+        <IconTile glyph={GLYPHS[kind]} size={40} />
+        <View style={layout.lines}>
+          <Text variant="row" style={done && layout.struck}>
+            {withMarks(result.title)}
+          </Text>
+          {result.snippet.length > 0 && (
+            <Text variant="detail" numberOfLines={2}>
+              {withMarks(result.snippet)}
+            </Text>
+          )}
+          <Text variant="caption" tone="muted">
+            {joinDetails(
+              capitalize(kind),
+              kind !== 'project' && result.projectName,
+              done && 'Done',
+              result.archived && 'Archived',
+            )}
+          </Text>
+        </View>
+      </Card>
+    </Touchable>
+  );
+});
