@@ -1,7 +1,12 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../constants/tokens';
-import { useIsWide } from '../hooks/useLayout';
+import { useIsWide, usePaneWidth } from '../hooks/useLayout';
+
+export function useColumnWidth(): number {
+  const width = usePaneWidth() - 2 * SPACE.gutter;
+  return useIsWide() ? (width - SPACE.md) / 2 : width;
+}
 
 /** Cards in one column, or dealt into two on a wide window. */
 export function Columns({ children }: { children: ReactNode }): ReactElement {

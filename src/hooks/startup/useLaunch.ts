@@ -1,0 +1,26 @@
+import { useCallback, useEffect, useState } from 'react';
+import type { Ports } from '../../ports/Ports';
+import { createStore, type AppStore } from '../../redux/store';
+import { createServices } from '../../services/createServices';
+
+export type Launch =
+  | { status: 'opening' }
+  | { status: 'open'; store: AppStore }
+  | { status: 'failed'; error: unknown };
+
+/** Opens the local data, and gives a way to try again if that fails. */
+export function useLaunch(ports: Ports): [Launch, retry: () => void] {
+  const [launch, setLaunch] = useState<Launch>({ status: 'opening' });
+  const isOpening = launch.status === 'opening';
+
+  useEffect(() => {
+    if (isOpening) {
+      createServices(ports).then(
+        services => setLaunch({ status: 'open', store: createStore(services) }),
+        error => setLaunch({ status: 'failed', error }),
+      );
+    }
+  }, [isOpening, ports]);
+
+  return [launch, useCallback(() => setLaunch({ status: 'opening' }), [])];
+}

@@ -1,0 +1,49 @@
+import Flame from 'lucide-react-native/icons/flame';
+import Timer from 'lucide-react-native/icons/timer';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card, CardHeading } from '../../../components/Card';
+import { Stat } from '../../../components/Stat';
+import { countOf, wholeMinutes } from '../../../domain/wording';
+import type { FocusTotal, Streaks } from '../../../types/views';
+import { styles } from '../StatisticsScreen.styles';
+
+export function TotalCard({
+  title,
+  total,
+}: {
+  title: string;
+  total: FocusTotal;
+}): ReactElement {
+  return (
+    <Card role="group" aria-label={title}>
+      <CardHeading>{title}</CardHeading>
+      <Stat
+        glyph={Timer}
+        value={`${wholeMinutes(total.focusSec)} min`}
+        label={countOf(total.sessionCount, 'session')}
+      />
+    </Card>
+  );
+}
+
+export function StreaksCard({ streaks }: { streaks: Streaks }): ReactElement {
+  return (
+    <Card role="group" aria-label="Streaks">
+      <CardHeading>Streaks</CardHeading>
+      <View style={styles.stats}>
+        <Stat
+          glyph={Flame}
+          value={countOf(streaks.current, 'day')}
+          label="Current"
+        />
+        <Stat
+          glyph={Trophy}
+          value={countOf(streaks.longest, 'day')}
+          label="Longest"
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,3 @@
+import type { HeaderAction } from '../../components/Screen/Screen';
+
+export const useStatisticsActions = (): HeaderAction[] => [];
