@@ -55,7 +55,6 @@ textarea {
   padding: 0 12px;
   border: 0;
   border-radius: 10px;
-  background: light-dark(#e5e7eb, #334155);
-  color: light-dark(#111827, #f9fafb);
+
   font: 16px Inter;
 }

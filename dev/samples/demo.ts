@@ -118,9 +118,10 @@ function addSessions(sample: Sample, daysAgo: number, clock: Clock): void {
   );
   sessionTimes(clock, daysAgo, worked.length).forEach((timing, index) => {
     const { name, open, leftOff = '' } = worked[index] as DemoProject;
+    const todo = open.find(({ dueInDays = -1 }) => dueInDays >= 0);
     const ofToday = daysAgo === 0 &&
-      open[0] && {
-        todoId: idOf(open[0].title),
+      todo && {
+        todoId: idOf(todo.title),
         note: worked[index + 1]?.name === name ? '' : leftOff,
       };
     sample.session.push(

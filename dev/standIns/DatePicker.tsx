@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { COLORS } from '../../src/constants/colors';
 import type { DatePickerProps } from '../../src/ports/DatePicker';
 
 export function DatePicker({
@@ -13,7 +14,11 @@ export function DatePicker({
   return (
     <input
       className="date-picker"
-      style={{ colorScheme: scheme }}
+      style={{
+        colorScheme: scheme,
+        background: COLORS[scheme].track,
+        color: COLORS[scheme].text,
+      }}
       type={mode}
       aria-label={label}
       required

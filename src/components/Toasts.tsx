@@ -28,8 +28,13 @@ function ToastBody({
   hide,
 }: ToastProps): ReactElement {
   const styles = useStyles();
+  const hasTimerBar = useAppSelector(state => state.timer.status !== 'idle');
+  const marginBottom =
+    useSafeAreaInsets().bottom +
+    ABOVE_TABS +
+    (hasTimerBar ? TIMER_BAR_ROOM : 0);
   return (
-    <View style={styles.toast}>
+    <View style={[styles.toast, { marginBottom }]}>
       {type === 'error' && <Icon glyph={CircleAlert} tone="onFill" />}
       <LiveText
         variant="row"
@@ -67,15 +72,7 @@ const config: ToastConfig = {
 };
 
 export function Toasts(): ReactElement {
-  const { bottom } = useSafeAreaInsets();
-  const hasTimerBar = useAppSelector(state => state.timer.status !== 'idle');
-  return (
-    <Toast
-      config={config}
-      position="bottom"
-      bottomOffset={bottom + ABOVE_TABS + (hasTimerBar ? TIMER_BAR_ROOM : 0)}
-    />
-  );
+  return <Toast config={config} position="bottom" bottomOffset={0} />;
 }
 
 const useStyles = themedStyles(colors => ({

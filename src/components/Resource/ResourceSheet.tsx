@@ -57,6 +57,7 @@ export function ResourceSheet({
         control={control}
         name="title"
         label="Title"
+        placeholder="What is it?"
         autoFocus
         enterKeyHint="next"
         onReturn={() => form.setFocus('value')}

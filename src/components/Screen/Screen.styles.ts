@@ -2,7 +2,7 @@ import { RADIUS, SPACE } from '../../constants/tokens';
 import { themedStyles } from '../../hooks/useTheme';
 
 /** How far the first card reaches into the header. */
-const OVERLAP = 18;
+const OVERLAP = RADIUS.header - SPACE.xs;
 
 export const useStyles = themedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.page },

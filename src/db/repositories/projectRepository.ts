@@ -63,7 +63,7 @@ export async function listRecentProjects(
         eq(projects.status, 'active'),
       ),
     )
-    .orderBy(desc(projectActivity.activeAt))
+    .orderBy(desc(projectActivity.activeAt), projects.sortIndex)
     .limit(limit);
   return db
     .select(summary)

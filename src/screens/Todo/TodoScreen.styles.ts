@@ -6,6 +6,7 @@ export const styles = StyleSheet.create({
   title: { flex: 1, fontSize: TYPE.heading.fontSize, fontWeight: '700' },
   error: { paddingHorizontal: 10, paddingBottom: SPACE.sm },
   shortcuts: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+  lastInRow: { marginRight: -SPACE.md },
   interval: { maxWidth: 120 },
   note: {
     minHeight: 120,

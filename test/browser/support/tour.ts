@@ -44,6 +44,7 @@ export async function tourEmpty(app: App, visit: Visit) {
   await seeSheet('new-project');
   await app.field('Name').fill('Garden');
   await app.tap('Close');
+  await app.button('Discard').waitFor();
   await seeSheet('discard');
   await app.tap('Keep editing');
   await app.finish();

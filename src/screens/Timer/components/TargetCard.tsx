@@ -64,7 +64,7 @@ export function TargetCard({ project, todoId }: TargetCardProps): ReactElement {
           <Text variant="row">{name}</Text>
           {project === null && (
             <Text variant="detail" tone="muted">
-              Choose one to count the minutes toward
+              Choose where the minutes go
             </Text>
           )}
         </View>

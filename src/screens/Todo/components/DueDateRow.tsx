@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { DateInput } from '../../../components/Form/DateInput';
+import { IconButton } from '../../../components/IconButton';
 import { layout } from '../../../components/layout';
 import { InfoRow } from '../../../components/Settings/Rows';
 import { addDays, startOfWeek } from '../../../domain/days';
@@ -28,12 +29,20 @@ export function DueDateRow({
     <View>
       <InfoRow label="Due" glyph={Calendar}>
         {value ? (
-          <DateInput
-            label="Due date"
-            mode="date"
-            value={value}
-            onChange={onChange}
-          />
+          <View style={layout.tightRow}>
+            <DateInput
+              label="Due date"
+              mode="date"
+              value={value}
+              onChange={onChange}
+            />
+            <IconButton
+              label="Remove due date"
+              glyph={X}
+              onPress={() => onChange(null)}
+              style={styles.lastInRow}
+            />
+          </View>
         ) : (
           <Chip label="Add a due date" onPress={() => onChange(today)} />
         )}
@@ -42,9 +51,6 @@ export function DueDateRow({
         {Object.entries(shortcuts).map(([label, day]) => (
           <Chip key={label} label={label} onPress={() => onChange(day)} />
         ))}
-        {value && (
-          <Chip label="No date" glyph={X} onPress={() => onChange(null)} />
-        )}
       </View>
     </View>
   );
