@@ -1,12 +1,16 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { useServices } from '../hooks/useStore';
 import { IconButton } from './IconButton';
 import type { MenuItem } from './Sheet/MenuSheet';
+
+export const RemeasureRowsContext = createContext<(() => void) | undefined>(
+  undefined,
+);
 
 /** Holding it drags the row. Tapping it should offer the same moves without a drag. */
 export function DragHandle({
@@ -30,6 +34,7 @@ export function DragHandle({
     <IconButton
       label={`Reorder ${name}`}
       glyph={GripVertical}
+      onPressIn={useContext(RemeasureRowsContext)}
       delayLongPress={150}
       onLongPress={lift}
       onPress={onPress}

@@ -3,8 +3,9 @@ import { SPACE, TOUCH_TARGET } from '../constants/tokens';
 
 /** Arrangements that many components share. */
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
+  hidden: { display: 'none' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   tightRow: { flexDirection: 'row', alignItems: 'center' },
   wrap: {

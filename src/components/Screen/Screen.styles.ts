@@ -38,5 +38,6 @@ export const useStyles = themedStyles(colors => ({
   figure: { flex: 1, justifyContent: 'flex-end', paddingHorizontal: 2 },
   laterFigure: { borderLeftWidth: 1, borderLeftColor: colors.headerRule },
   content: { paddingBottom: SPACE.xl },
+  nudged: { paddingRight: 0.1 },
   block: { gap: SPACE.md, paddingBottom: SPACE.md },
 }));

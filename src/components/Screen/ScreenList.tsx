@@ -1,8 +1,9 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useReducer, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { useLatest } from '../../hooks/useLatest';
+import { RemeasureRowsContext } from '../DragHandle';
 import { Apron } from './Apron';
 import { useStyles } from './Screen.styles';
 import { Block, SCROLLING } from './ScreenScroll';
@@ -39,6 +40,9 @@ export function ScreenList({
     onReorder?.(from, to),
   );
 
+  // A browser reports a row's place only when its size changes, so the rows
+  // change width by a hair before each drag.
+  const [isNudged, nudge] = useReducer((was: boolean) => !was, false);
   const list = {
     ...SCROLLING,
     data: rows,
@@ -49,7 +53,7 @@ export function ScreenList({
     initialNumToRender: 8,
     maxToRenderPerBatch: 6,
     windowSize: 4,
-    contentContainerStyle: styles.content,
+    contentContainerStyle: [styles.content, isNudged && styles.nudged],
     ListHeaderComponent: (
       <>
         <Apron />
@@ -59,7 +63,9 @@ export function ScreenList({
     ListEmptyComponent: <Block>{placeholder}</Block>,
   };
   return onReorder ? (
-    <ReorderableList {...list} panGesture={panGesture} onReorder={reorder} />
+    <RemeasureRowsContext value={nudge}>
+      <ReorderableList {...list} panGesture={panGesture} onReorder={reorder} />
+    </RemeasureRowsContext>
   ) : (
     <FlatList {...list} />
   );

@@ -9,16 +9,10 @@ import {
 } from 'react';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { RADIUS, SPACE, WIDTH } from '../../constants/tokens';
-import { showErrorToast } from '../../hooks/toast';
-import { FailureContext } from '../../hooks/useAction';
 import { useLatest } from '../../hooks/useLatest';
 import { themedStyles } from '../../hooks/useTheme';
-import {
-  CurrentSheetContext,
-  SheetStack,
-  SheetStackContext,
-  type SheetEntry,
-} from './SheetStack';
+import { SheetLayer } from './SheetLayer';
+import { SheetStack, SheetStackContext, type SheetEntry } from './SheetStack';
 
 const OPEN_SPRING = {
   mass: 1,
@@ -27,53 +21,35 @@ const OPEN_SPRING = {
   overshootClamping: true,
 };
 const CLOSE_TIMING = { duration: 150 };
-
 // The Close button does the backdrop's job for keyboards and screen readers.
-const BACKDROP = {
+// Even a tab index of -1 would let the modal's focus trap land on it.
+const BACKDROP: object = {
   'aria-hidden': true,
   accessible: false,
-  tabIndex: -1,
-} as const;
+  tabIndex: null,
+};
 
-/** Each sheet holds the next, because iOS presents a modal only from the one on top. */
-function SheetLayer({
-  entries,
-  depth,
-}: {
-  entries: SheetEntry[];
-  depth: number;
-}): ReactElement {
+/** One panel shows the top sheet, and those below it wait unseen with whatever was typed in them. */
+function Panel({ entries }: { entries: SheetEntry[] }): ReactElement {
   const styles = useStyles();
   const stack = useContext(SheetStackContext);
-  const sheet = useRef<ActionSheetRef>(null);
-  const guard = useRef<(() => void) | null>(null);
-  const [failure, setFailure] = useState<{
-    id: number;
-    message: string;
-  } | null>(null);
-  const { id, content, isClosing } = entries[depth] as SheetEntry;
-  const isTop = depth === entries.length - 1;
-  const isLeaving = isClosing && isTop;
+  const panel = useRef<ActionSheetRef>(null);
+  const top = entries.at(-1) as SheetEntry;
 
   useEffect(() => {
-    sheet.current?.[isLeaving ? 'hide' : 'show']();
-  }, [isLeaving]);
+    panel.current?.[top.isClosing ? 'hide' : 'show']();
+  }, [top.isClosing]);
 
-  const close = (): void => stack.close(id);
-  const dismiss = useLatest(() =>
-    guard.current && !isClosing ? guard.current() : close(),
-  );
-  const showFailure = useLatest((message: string) =>
-    isClosing ? showErrorToast(message) : setFailure({ id, message }),
-  );
-  // Another sheet may have taken this place while the last one slid away.
+  // Another sheet may have taken over while the last one slid away.
   const onHidden = useLatest(() =>
-    isClosing ? stack.remove(depth) : setTimeout(() => sheet.current?.show()),
+    top.isClosing
+      ? stack.entries.set([])
+      : setTimeout(() => panel.current?.show()),
   );
 
   return (
     <ActionSheet
-      ref={sheet}
+      ref={panel}
       gestureEnabled
       enableGesturesInScrollView={false}
       overdrawEnabled={false}
@@ -85,26 +61,14 @@ function SheetLayer({
       indicatorStyle={styles.grabber}
       backdropProps={BACKDROP}
       onRequestClose={() => {
-        dismiss();
+        stack.dismiss();
         return false;
       }}
       onClose={onHidden}
-      ExtraOverlayComponent={
-        !isTop && <SheetLayer entries={entries} depth={depth + 1} />
-      }
     >
-      <CurrentSheetContext
-        key={id}
-        value={{
-          close,
-          dismiss,
-          guard,
-          failure: failure?.id === id ? failure.message : null,
-          clearFailure: () => setFailure(null),
-        }}
-      >
-        <FailureContext value={showFailure}>{content}</FailureContext>
-      </CurrentSheetContext>
+      {entries.map(entry => (
+        <SheetLayer key={entry.id} entry={entry} isTop={entry === top} />
+      ))}
     </ActionSheet>
   );
 }
@@ -115,7 +79,7 @@ function OpenSheets(): ReactElement | null {
     stack.entries.subscribe,
     stack.entries.get,
   );
-  return entries.length > 0 ? <SheetLayer entries={entries} depth={0} /> : null;
+  return entries.length > 0 ? <Panel entries={entries} /> : null;
 }
 
 /** Sheets live above the screens, so what is typed in one survives any change of layout. */

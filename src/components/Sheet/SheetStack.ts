@@ -4,6 +4,8 @@ import { Watched } from '../../domain/emitter';
 export interface SheetEntry {
   id: number;
   content: ReactElement;
+  guard: CurrentSheet['guard'];
+  /** The panel is sliding away with it. */
   isClosing: boolean;
 }
 
@@ -12,29 +14,44 @@ export class SheetStack {
   readonly entries = new Watched<SheetEntry[]>([]);
   private nextId = 0;
 
-  /** A sheet that is closing hands its place over, since iOS can't present one while another leaves. */
+  /** A sheet that is closing hands its place over. */
   readonly open = (content: ReactElement): void => {
     const staying = this.entries.get().filter(entry => !entry.isClosing);
     this.entries.set([
       ...staying,
-      { id: this.nextId++, content, isClosing: false },
+      {
+        id: this.nextId++,
+        content,
+        guard: { current: null },
+        isClosing: false,
+      },
     ]);
   };
+
+  isOpen(id: number): boolean {
+    return this.entries
+      .get()
+      .some(entry => entry.id === id && !entry.isClosing);
+  }
 
   /** Closes that sheet and those above it. */
   close(id: number): void {
     const entries = this.entries.get();
-    if (entries.some(entry => entry.id === id)) {
+    const below = entries.filter(entry => entry.id < id);
+    if (this.isOpen(id)) {
       this.entries.set(
-        entries.map(entry =>
-          entry.id < id ? entry : { ...entry, isClosing: true },
-        ),
+        below.length > 0
+          ? below
+          : entries.map(entry => ({ ...entry, isClosing: true })),
       );
     }
   }
 
-  remove(depth: number): void {
-    this.entries.set(this.entries.get().slice(0, depth));
+  dismiss(): void {
+    const top = this.entries.get().at(-1);
+    if (top && !top.isClosing) {
+      (top.guard.current ?? (() => this.close(top.id)))();
+    }
   }
 }
 
