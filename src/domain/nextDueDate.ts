@@ -13,7 +13,10 @@ function ruleOptions(
     case 'day':
       return { freq: RRule.DAILY };
     case 'week':
-      return { freq: RRule.WEEKLY, byweekday: weekdays };
+      return {
+        freq: RRule.WEEKLY,
+        byweekday: weekdays.length > 0 ? weekdays : null,
+      };
     case 'month':
       return { freq: RRule.MONTHLY, ...sameDayOrLast };
     case 'year':

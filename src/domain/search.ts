@@ -6,7 +6,9 @@ const SNIPPET_LEAD = 30;
 const SNIPPET_LENGTH = 140;
 
 export const searchWords = (query: string): string[] =>
-  [...new Set(fold(query).split(/\s+/))].filter(Boolean).slice(0, MOST_WORDS);
+  [...new Set(fold(query).split(/[\s\0]+/))]
+    .filter(Boolean)
+    .slice(0, MOST_WORDS);
 
 /** Splits text into runs, marking those that match a folded word. */
 export function markMatches(text: string, words: string[]): TextRun[] {

@@ -23,7 +23,7 @@ export function findTrailingDate(typed: string, today: Day): DatedTitle | null {
   if (
     !found ||
     found.end ||
-    found.index + found.text.length < text.length ||
+    /[^.!]/.test(text.slice(found.index + found.text.length)) ||
     NOT_A_DATE.test(found.text)
   ) {
     return null;

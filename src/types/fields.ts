@@ -7,10 +7,15 @@ export type Day = string;
 /** Milliseconds since 1970, UTC. */
 export type Instant = number;
 
+/** SQLite drivers stop reading at a NUL, and half a surrogate pair has no UTF-8. */
+const UNSTORABLE = /[\0\ud800-\udfff]/gu;
+
 const upTo = (limit: number, text: z.ZodString): z.ZodString =>
-  text.max(limit, {
-    error: () => `Use ${limit.toLocaleString('en')} characters or fewer.`,
-  });
+  text
+    .overwrite(value => value.replace(UNSTORABLE, '\ufffd'))
+    .max(limit, {
+      error: () => `Use ${limit.toLocaleString('en')} characters or fewer.`,
+    });
 
 const optional = (limit: number): z.ZodString => upTo(limit, z.string().trim());
 

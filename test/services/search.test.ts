@@ -1,0 +1,135 @@
+import fc from 'fast-check';
+import { newId } from '../../src/domain/ids';
+import { TestDevice } from '../support/TestDevice';
+
+const textOf = runs => runs.map(run => run.text).join('');
+const marked = runs => runs.filter(run => run.marked).map(run => run.text);
+const find = async ({ app }, query) => (await app.search.find(query, 30)).items;
+const addNote = ({ app }, body, projectId = null) =>
+  app.notes.save(
+    { id: newId(), projectId, todoId: null },
+    { title: 'Jotting', body },
+    null,
+  );
+
+const DECOMPOSED = 'Résumé again'.normalize('NFD');
+const TITLES = [
+  'Résumé',
+  DECOMPOSED,
+  'Łódź',
+  '博士论文计划',
+  'Straße',
+  'ΟΔΟΣ',
+  'İstanbul',
+  '한국어 공부',
+  'Mum’s gift',
+  '50% off',
+  'a_b',
+  'Say "hi" OR bye*',
+  'C++ 🌱',
+];
+
+describe('words', () => {
+  let device;
+  beforeAll(async () => {
+    device = await TestDevice.start();
+    await device.addProject('Zzz', TITLES);
+  });
+
+  test.each(
+    [
+      ['resume', 'Résumé', DECOMPOSED],
+      ['RÉSUMÉ', 'Résumé', DECOMPOSED],
+      ['gai sum', DECOMPOSED],
+      ['lodz', 'Łódź'],
+      ['文', '博士论文计划'],
+      ['论文计', '博士论文计划'],
+      ['strasse', 'Straße'],
+      ['οδός', 'ΟΔΟΣ'],
+      ['istanbul', 'İstanbul'],
+      ['국어', '한국어 공부'],
+      ["mum's", 'Mum’s gift'],
+      ['%', '50% off'],
+      ['_', 'a_b'],
+      ['"hi" OR bye*', 'Say "hi" OR bye*'],
+      ['c++', 'C++ 🌱'],
+      ['🌱', 'C++ 🌱'],
+      ['resume OR lodz'],
+      ['title:lodz'],
+      ["'; drop table todos; --"],
+      ['lod\0z'],
+      ['   '],
+    ].map(([query, ...titles]) => [query, titles]),
+  )('%j finds %j', async (query, titles) => {
+    expect(
+      (await find(device, query)).map(result => textOf(result.title)).sort(),
+    ).toEqual([...titles].sort());
+  });
+});
+
+test('every kind is found, archived too, and nothing deleted', async () => {
+  const device = await TestDevice.start();
+  const { projects, steps, resources, trash } = device.app;
+  const { projectId, todoIds } = await device.addProject('Barley field', [
+    'Sow barley',
+  ]);
+  await steps.add(todoIds[0], 'Buy barley');
+  await addNote(device, 'About barley', projectId);
+  await resources.add(projectId, {
+    title: 'Prices',
+    kind: 'link',
+    value: 'https://example.com/barley',
+  });
+  await projects.update(projectId, { status: 'archived' });
+  const results = await find(device, 'arle');
+  expect(results.map(result => result.kind)).toEqual([
+    'project',
+    'step',
+    'todo',
+    'resource',
+    'note',
+  ]);
+  expect(
+    results.every(result => result.archived && result.projectId === projectId),
+  ).toBe(true);
+
+  await trash.remove('project', projectId);
+  expect(await find(device, 'arle')).toEqual([]);
+  await trash.restore('project', projectId);
+  expect(await find(device, 'arle')).toHaveLength(5);
+});
+
+test.each([
+  'plain words ',
+  'Größe ',
+  'é '.normalize('NFD'),
+  '한국어 ',
+  '🌱 ',
+  'ß e\u0301 ',
+])('the snippet marks a match deep in %j', async filler => {
+  const device = await TestDevice.start();
+  await addNote(
+    device,
+    `${filler.repeat(3000)}the Néedle here ${filler.repeat(100)}`,
+  );
+  const [{ snippet }] = await find(device, 'needle');
+  expect(marked(snippet)).toEqual(['Néedle']);
+  expect(textOf(snippet).length).toBeLessThan(200);
+});
+
+test('any part of any word finds its note', async () => {
+  const device = await TestDevice.start();
+  const text = fc.string({ unit: 'grapheme' });
+  const part = fc
+    .string({ unit: 'grapheme', minLength: 1 })
+    .filter(word => /\p{L}/u.test(word));
+  await fc.assert(
+    fc.asyncProperty(text, part, text, async (before, query, after) => {
+      const {
+        parts: [{ id }],
+      } = await addNote(device, before + query + after);
+      expect(await find(device, query)).toMatchObject([{ id }]);
+      await device.app.trash.remove('note', id);
+    }),
+  );
+});
