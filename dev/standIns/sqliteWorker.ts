@@ -65,3 +65,7 @@ const worker = {
 export type SqliteWorker = typeof worker;
 
 expose(worker);
+// For the benchmark, which reports it beside the app's heap.
+Object.assign(globalThis, {
+  memoryBytes: async () => (await loading).wasm.heap8().length,
+});

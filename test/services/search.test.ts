@@ -57,7 +57,7 @@ describe('words', () => {
       ['resume OR lodz'],
       ['title:lodz'],
       ["'; drop table todos; --"],
-      ['lod\0z'],
+      ['lod\0z', 'Łódź'],
       ['   '],
     ].map(([query, ...titles]) => [query, titles]),
   )('%j finds %j', async (query, titles) => {

@@ -7,7 +7,7 @@ const EVENT_MESSAGES: Record<NonNullable<DraftState['event']>, string> = {
   continued:
     'A note holds 100,000 characters, so your text goes on in this second note. Nothing was cut.',
   keptCopy:
-    'This note also changed on another device. That version is kept in the notes list as a conflict copy.',
+    'This note also changed on another device. The version not shown here is kept in the notes list as a conflict copy.',
   deleted: 'This note has been deleted. Type in it to bring it back.',
 };
 
