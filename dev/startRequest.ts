@@ -1,6 +1,7 @@
 import { deviceKey } from './device';
 import { ports, storage } from './ports';
 import { eraseDatabase } from './standIns/database';
+import { eraseIcloud } from './sync/standIn';
 
 const REQUESTS = ['reset', 'sample', 'seed'] as const;
 
@@ -23,7 +24,8 @@ export async function followStartRequest(): Promise<void> {
 
   const sample = asked.get('sample');
   if (asked.has('reset')) {
-    await Promise.all([eraseDatabase(), storage.clear()]);
+    // Left in iCloud, everything would sync straight back.
+    await Promise.all([eraseDatabase(), storage.clear(), eraseIcloud()]);
     Object.keys(localStorage)
       .filter(key => key.startsWith(`${deviceKey}/`))
       .forEach(key => localStorage.removeItem(key));

@@ -141,18 +141,37 @@ CREATE INDEX `todos_done` ON `todos` (`projectId`,`completedAt`) WHERE deletedAt
 CREATE INDEX `todos_due` ON `todos` (`done`,`dueDate`,`projectId`) WHERE deletedAt is null and dueDate is not null;--> statement-breakpoint
 CREATE INDEX `todos_completed` ON `todos` (`completedAt`) WHERE completedAt is not null and dueDate is not null;--> statement-breakpoint
 CREATE INDEX `todos_deleted` ON `todos` (`deletedWith`,`deletedAt`) WHERE deletedAt is not null;--> statement-breakpoint
+CREATE TABLE `binding` (
+	`storeId` text PRIMARY KEY NOT NULL,
+	`cursor` text,
+	`syncedAt` integer
+);
+--> statement-breakpoint
+CREATE TABLE `set_aside` (
+	`key` text PRIMARY KEY NOT NULL,
+	`tag` text,
+	`payload` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `unchecked` (
+	`id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `versions` (
 	`kind` text NOT NULL,
 	`id` text NOT NULL,
 	`updatedAt` integer NOT NULL,
 	`writerId` text NOT NULL,
 	`deletedAt` integer,
+	`deletedWith` text,
+	`precedes` text,
 	`unsent` integer NOT NULL,
 	`purged` integer NOT NULL,
 	`tag` text,
 	`extra` text,
-	PRIMARY KEY(`kind`, `id`)
+	PRIMARY KEY(`id`, `kind`)
 );
 --> statement-breakpoint
-CREATE INDEX `versions_unsent` ON `versions` (`kind`,`id`) WHERE unsent = 1;--> statement-breakpoint
+CREATE INDEX `versions_unsent` ON `versions` (`unsent`) WHERE unsent = 1;--> statement-breakpoint
+CREATE INDEX `versions_preceding` ON `versions` (`precedes`) WHERE precedes is not null;--> statement-breakpoint
 CREATE INDEX `versions_to_purge` ON `versions` (`deletedAt`) WHERE deletedAt is not null and purged = 0;

@@ -21,7 +21,11 @@ import {
   getLiveRecord,
   ORDERED_KINDS,
 } from './repositories/recordRepository';
-import { getVersions, setVersions } from './repositories/versionRepository';
+import {
+  getVersions,
+  sendBefore,
+  setVersions,
+} from './repositories/versionRepository';
 
 /** Small enough that preparing one batch never holds up a frame for long. */
 const BATCH_SIZE = 500;
@@ -37,6 +41,12 @@ export interface Change {
   kinds: Set<ChangedKind>;
   /** Whether the change left something to send. */
   unsent: boolean;
+}
+
+/** Two versions of one record. */
+export interface Contest<K extends RecordKind> {
+  loser: RecordOf<K>;
+  winner: Partial<RecordOf<K>>;
 }
 
 /** The one way that records are written. It lives for one transaction. */
@@ -97,6 +107,28 @@ export class Writer {
       }
       return previous.deletedAt === null ? null : nextStamp(this.now, previous);
     });
+  }
+
+  /**
+   * Saves what the losers would take with them as records of their own, and
+   * returns those. A copy is made once: one that the user deleted stays deleted.
+   */
+  async keepLosers<K extends RecordKind>(
+    kind: K,
+    contests: readonly Contest<K>[],
+  ): Promise<RecordOf<K>[]> {
+    const copies: RecordOf<K>[] = [];
+    for (const { loser, winner } of contests) {
+      const copy = recordKinds[kind].copyOfLoser?.(loser, winner);
+      if (copy) {
+        if ((await getVersions(this.db, kind, [copy.id])).size === 0) {
+          await this.put(kind, [copy], 'local');
+          copies.push(copy);
+        }
+        await sendBefore(this.db, kind, copy.id, loser.id);
+      }
+    }
+    return copies;
   }
 
   /** Moves records in their lists without making new versions of their content. */

@@ -1,5 +1,6 @@
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type * as z from 'zod';
+import { copyIfUnseen } from '../domain/conflicts';
 import * as schemas from '../types/records';
 import type { Version } from '../types/records';
 import * as tables from './schema/records';
@@ -13,6 +14,10 @@ export interface KindDeclaration<T> {
   searchText?: (record: T) => { title: string; body?: string };
   /** The project that a change to the record counts as activity in. */
   projectOf?: (record: T) => string | null;
+  /** The records whose contents or position a pulled version may leave out of step. */
+  relatives?: (record: T) => (string | null)[];
+  /** A separate record for what would be lost with the loser. The winner may be a marker. */
+  copyOfLoser?: (loser: T, winner: Partial<T>) => T | null;
 }
 
 const declareKind = <T extends Version>(
@@ -29,25 +34,35 @@ const declarations = {
   project: declareKind(tables.projects, schemas.projectSchema, {
     searchText: project => ({ title: project.name }),
     projectOf: project => project.id,
+    relatives: project => [project.id],
   }),
   todo: declareKind(tables.todos, schemas.todoSchema, {
     searchText: todo => todo,
     projectOf,
+    relatives: todo => [todo.id, todo.projectId],
   }),
   step: declareKind(tables.steps, schemas.stepSchema, {
     searchText: step => step,
+    relatives: step => [step.id, step.todoId],
   }),
   note: declareKind(tables.notes, schemas.noteSchema, {
     searchText: note => note,
     projectOf,
+    copyOfLoser: copyIfUnseen,
   }),
   resource: declareKind(tables.resources, schemas.resourceSchema, {
     searchText: ({ title, value }) => ({ title, body: value }),
     projectOf,
+    relatives: resource => [resource.projectId],
   }),
   template: declareKind(tables.templates, schemas.templateSchema),
-  session: declareKind(tables.sessions, schemas.sessionSchema, { projectOf }),
-  position: declareKind(tables.positions, schemas.positionSchema),
+  session: declareKind(tables.sessions, schemas.sessionSchema, {
+    projectOf,
+    relatives: session => [session.deletedProjectId],
+  }),
+  position: declareKind(tables.positions, schemas.positionSchema, {
+    relatives: position => [position.id],
+  }),
 };
 
 export type RecordKind = keyof typeof declarations;

@@ -8,6 +8,7 @@ export interface SliceSources {
   alertsDenied: Services['timer']['alerts']['denied'];
   entitlement: Services['premium']['state'];
   calendar: Services['calendar']['state'];
+  sync: Services['sync']['state'];
 }
 
 export const sliceSources = (services: Services): SliceSources => ({
@@ -16,6 +17,7 @@ export const sliceSources = (services: Services): SliceSources => ({
   alertsDenied: services.timer.alerts.denied,
   entitlement: services.premium.state,
   calendar: services.calendar.state,
+  sync: services.sync.state,
 });
 
 export type SliceStates = {

@@ -1,9 +1,11 @@
 import * as z from 'zod';
 import type { RecordStore } from '../db/recordStore';
+import { getVersions } from '../db/repositories/versionRepository';
+import { forgetVersions } from '../db/repositories/syncRepository';
 import type { Origin } from '../db/Writer';
 import { Watched } from '../domain/emitter';
 import { createQueue } from '../domain/queue';
-import { isNewer, nextStamp } from '../domain/versions';
+import { isNewer, isSameVersion, nextStamp } from '../domain/versions';
 import type { Ports } from '../ports/Ports';
 import { versionSchema, type Version } from '../types/records';
 import {
@@ -26,6 +28,7 @@ export const settingRecordSchema = (
 ): z.ZodType<SettingRecord> =>
   versionSchema.extend({
     id: z.literal(name),
+    deletedAt: z.null(),
     value: settingsSchema.shape[name],
   });
 
@@ -97,6 +100,36 @@ export class SettingsService {
       }
       await this.store(record, origin);
       return true;
+    });
+  }
+
+  /**
+   * Values and the sync queue are in two stores, and a kill can fall between
+   * them. This queues what was stored but never queued, and has a value that
+   * can no longer be read pulled again.
+   */
+  checkQueue(): Promise<void> {
+    return this.enqueue(async () => {
+      const known = await this.records.read(db =>
+        getVersions(db, 'setting', SETTING_NAMES),
+      );
+      const missed = this.storedRecords().filter(record => {
+        const version = known.get(record.id);
+        return !version || !isSameVersion(version, record);
+      });
+      const lost = SETTING_NAMES.filter(
+        name => known.has(name) && !this.stored.has(name),
+      );
+      if (missed.length > 0) {
+        await this.records.write(writer =>
+          writer.track('setting', missed, 'local'),
+        );
+      }
+      if (lost.length > 0) {
+        await this.records.write(({ db }) =>
+          forgetVersions(db, 'setting', lost),
+        );
+      }
     });
   }
 

@@ -12,6 +12,8 @@ import { ProjectService } from './ProjectService';
 import { ResourceService } from './ResourceService';
 import { SearchService } from './SearchService';
 import { SettingsService } from './SettingsService';
+import { SyncEngine } from './sync/SyncEngine';
+import { SyncService } from './sync/SyncService';
 import { TemplateService } from './TemplateService';
 import { StepService } from './todos/StepService';
 import { TodoService } from './todos/TodoService';
@@ -35,6 +37,7 @@ export interface Services {
   sessions: SessionService;
   statistics: StatisticsService;
   premium: PremiumService;
+  sync: SyncService;
 }
 
 /** Opens the local data. It waits for nothing that needs a network. */
@@ -66,5 +69,10 @@ export async function createServices(ports: Ports): Promise<Services> {
     sessions: new SessionService(records, clock),
     statistics: new StatisticsService(records),
     premium,
+    sync: new SyncService(
+      new SyncEngine(records, settings, ports),
+      records,
+      ports,
+    ),
   };
 }

@@ -4,6 +4,10 @@ import { LIMITS } from './limits';
 
 const { id, instant, day } = fields;
 
+/** For objects inside a record: what a newer app version put there stays there. */
+export const keepingUnknown = <T extends z.ZodObject>(schema: T): T =>
+  schema.loose() as T;
+
 /** What orders two versions of a record. */
 export const stampSchema = z.object({
   updatedAt: instant,
@@ -12,7 +16,8 @@ export const stampSchema = z.object({
 export type Stamp = z.infer<typeof stampSchema>;
 
 export const versionSchema = stampSchema.extend({
-  id,
+  /** Part of the record's name in iCloud, which must be short and ASCII. */
+  id: id.regex(/^[!-~]{1,200}$/),
   deletedAt: instant.nullable(),
 });
 export type Version = z.infer<typeof versionSchema>;
@@ -57,7 +62,7 @@ export const todoSchema = childSchema.extend({
   title: fields.todoTitle,
   done: z.boolean(),
   dueDate: day.nullable(),
-  repeat: repeatSchema.nullable(),
+  repeat: keepingUnknown(repeatSchema).nullable(),
   sortIndex: z.int(),
   completedAt: instant.nullable(),
 });
@@ -119,7 +124,11 @@ export const templateInputSchema = z.object({
 export type TemplateInput = z.infer<typeof templateInputSchema>;
 
 /** A custom template. Built-in ones are constants and are never stored. */
-export const templateSchema = versionSchema.extend(templateInputSchema.shape);
+export const templateSchema = versionSchema.extend({
+  ...templateInputSchema.shape,
+  notes: z.array(keepingUnknown(noteTextSchema)),
+  resources: z.array(keepingUnknown(resourceInputSchema)),
+});
 export type Template = z.infer<typeof templateSchema>;
 
 export const phaseSchema = z.enum(['focus', 'shortBreak', 'longBreak']);
@@ -151,6 +160,13 @@ export type FocusSession = z.infer<typeof sessionSchema>;
  */
 export const positionSchema = versionSchema.extend({ sortIndex: z.int() });
 export type Position = z.infer<typeof positionSchema>;
+
+/** All that is left of a record once its deletion has been purged. */
+export const markerSchema = versionSchema.extend({
+  deletedAt: instant,
+  deletedWith: id.nullish(),
+  seen: noteSchema.shape.seen.optional(),
+});
 
 /** A record before the writer stamps it. */
 export type Draft<T extends Stamp> = Omit<T, keyof Stamp>;

@@ -35,3 +35,19 @@ export function driverFor(
     close: async () => {},
   };
 }
+
+/** How many steps SQLite's virtual machine takes during the job: a cost that no machine's speed changes. */
+export async function countSteps(db, job: () => Promise<unknown>) {
+  const { capi } = await loading;
+  let steps = 0;
+  const count = () => {
+    steps += 1;
+    return 0;
+  };
+  // sqlite-wasm accepts only a Function of its own realm, and Jest has another.
+  Object.setPrototypeOf(count, Object.getPrototypeOf(nodeRequire));
+  capi.sqlite3_progress_handler(db, 1, count, 0);
+  await job();
+  capi.sqlite3_progress_handler(db, 0, 0, 0);
+  return steps;
+}

@@ -40,6 +40,15 @@ export async function getLiveRecord<K extends RecordKind>(
   return record?.deletedAt === null ? record : null;
 }
 
+export async function dropRows(
+  db: Db,
+  kind: RecordKind,
+  ids: readonly string[],
+): Promise<void> {
+  const { table } = recordKinds[kind];
+  await db.delete(table).where(isAnyOf(table.id, ids));
+}
+
 /** Copies position records into the rows they place, where an index can order by them. */
 export async function applyPositions(
   db: Db,

@@ -1,4 +1,4 @@
-import { hasSameText } from '../../domain/conflicts';
+import { copyIfUnseen, hasSameText } from '../../domain/conflicts';
 import { Watched } from '../../domain/emitter';
 import { BLANK_NOTE, isBlankNote } from '../../domain/notes';
 import { createQueue } from '../../domain/queue';
@@ -57,7 +57,13 @@ export class NoteDraft {
   refresh(): Promise<void> {
     return this.enqueue(async () => {
       try {
-        this.show(await this.notes.get(this.state.get().address.id));
+        const { address, stored } = this.state.get();
+        const note = await this.notes.get(address.id);
+        const copy = stored && note && copyIfUnseen(stored, note);
+        if (copy && (await this.notes.get(copy.id))) {
+          this.update({ event: 'keptCopy' });
+        }
+        this.show(note);
       } catch {
         if (this.state.get().status === 'loading') {
           this.update({ status: 'unreadable' });

@@ -4,7 +4,7 @@ import {
   getLiveRecord,
   getRecords,
 } from '../../db/repositories/recordRepository';
-import { conflictCopyOf, hasSameText } from '../../domain/conflicts';
+import { hasSameText } from '../../domain/conflicts';
 import { draftNote, LIVE } from '../../domain/drafts';
 import { isBlankNote, splitNote } from '../../domain/notes';
 import type { Note, NoteText } from '../../types/records';
@@ -40,14 +40,11 @@ export class NoteService {
   ): Promise<SavedNote> {
     return this.records.write(async writer => {
       const [current] = await getRecords(writer.db, 'note', [address.id]);
-      const keptCopy =
-        current !== undefined &&
-        !isBlankNote(current) &&
-        !hasSameText(current, text) &&
-        !(base && hasSameText(current, base));
-      if (keptCopy) {
-        await writer.saveDerived('note', [conflictCopyOf(current)]);
-      }
+      const arrivedMeanwhile = current && !(base && hasSameText(current, base));
+      const copies = arrivedMeanwhile
+        ? await writer.keepLosers('note', [{ loser: current, winner: text }])
+        : [];
+      const keptCopy = copies.some(copy => copy.deletedAt === null);
 
       const [first, ...rest] = splitNote(text);
       const editedAt = writer.now;

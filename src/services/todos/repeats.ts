@@ -7,7 +7,7 @@ import { draftNote, draftStep, draftTodo } from '../../domain/drafts';
 import { derivedId, todoNoteId } from '../../domain/ids';
 import type { TimeZone } from '../../ports/Clock';
 import type { Draft, Note, Step, Todo } from '../../types/records';
-import { withdraw } from '../trash/cascade';
+import { withdraw, withdrawFormerContents } from '../trash/cascade';
 
 interface WholeTodo {
   todo: Draft<Todo>;
@@ -96,6 +96,7 @@ export async function makeNextRepeat(
   if (next && (await writer.saveDerived('todo', [next.todo])).length > 0) {
     await writer.saveDerived('step', next.steps);
     await writer.saveDerived('note', next.note ? [next.note] : []);
+    await withdrawFormerContents(writer, next.todo.id);
   }
 }
 

@@ -15,6 +15,7 @@ import type { DeletableKind, DeletedItem, Page } from '../../types/views';
 import {
   deleteProjectContents,
   deleteTodoContents,
+  relinkSessions,
   restoreProjectContents,
   restoreTodoContents,
 } from './cascade';
@@ -22,10 +23,11 @@ import {
 type Cascade = (writer: Writer, ids: string[]) => Promise<void>;
 
 const cascades: Partial<
-  Record<DeletableKind, { remove: Cascade; restore: Cascade }>
+  Record<DeletableKind, { remove?: Cascade; restore: Cascade }>
 > = {
   project: { remove: deleteProjectContents, restore: restoreProjectContents },
   todo: { remove: deleteTodoContents, restore: restoreTodoContents },
+  session: { restore: relinkSessions },
 };
 
 /** The parent without which a restored record would not show anywhere. */
@@ -53,7 +55,7 @@ export class TrashService {
       const record = await getLiveRecord(writer.db, kind, id);
       if (record) {
         await writer.save(kind, [{ ...record, deletedAt: writer.now }]);
-        await cascades[kind]?.remove(writer, [id]);
+        await cascades[kind]?.remove?.(writer, [id]);
       }
     });
   }

@@ -1,4 +1,4 @@
-import { and, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import { and, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../../db/bulk';
 import { recordKinds, type RecordOf } from '../../db/recordKinds';
 import { standsAlone } from '../../db/repositories/noteRepository';
@@ -45,17 +45,25 @@ async function deleteChildren<K extends ChildKind>(
   return children.map(child => child.id);
 }
 
+function findDeletedWith<K extends ChildKind>(
+  { db }: Writer,
+  kind: K,
+  parentIds: string[],
+): Promise<RecordOf<K>[]> {
+  const table = childTables[kind];
+  return findRecords(
+    db,
+    kind,
+    and(isAnyOf(table.deletedWith, parentIds), isNotNull(table.deletedAt)),
+  );
+}
+
 async function restoreChildren<K extends ChildKind>(
   writer: Writer,
   kind: K,
   parentIds: string[],
 ): Promise<string[]> {
-  const table = childTables[kind];
-  const children = await findRecords(
-    writer.db,
-    kind,
-    and(isAnyOf(table.deletedWith, parentIds), isNotNull(table.deletedAt)),
-  );
+  const children = await findDeletedWith(writer, kind, parentIds);
   await writer.save(
     kind,
     children.map(child => ({ ...child, ...LIVE })),
@@ -63,16 +71,58 @@ async function restoreChildren<K extends ChildKind>(
   return children.map(child => child.id);
 }
 
-export async function deleteTodoContents(
-  writer: Writer,
-  todoIds: string[],
-): Promise<void> {
-  await deleteChildren(
+const deleteSteps = (writer: Writer, todoIds: string[]): Promise<string[]> =>
+  deleteChildren(
     writer,
     'step',
     isAnyOf(steps.todoId, todoIds),
     step => step.todoId,
   );
+
+const projectOf = (child: { projectId: string | null }): string | null =>
+  child.projectId;
+
+/** Returns the ids of the todos. */
+async function deleteTodosAndResources(
+  writer: Writer,
+  projectIds: string[],
+): Promise<string[]> {
+  await deleteChildren(
+    writer,
+    'resource',
+    isAnyOf(resources.projectId, projectIds),
+    projectOf,
+  );
+  return deleteChildren(
+    writer,
+    'todo',
+    isAnyOf(todos.projectId, projectIds),
+    projectOf,
+  );
+}
+
+/**
+ * Deletes what another device put in a project or todo that turns out to be
+ * deleted. Notes stay, since whoever deleted the parent never saw their text.
+ */
+export async function deleteOrphans(
+  writer: Writer,
+  kind: 'project' | 'todo',
+  parentIds: string[],
+): Promise<void> {
+  await deleteSteps(
+    writer,
+    kind === 'todo'
+      ? parentIds
+      : await deleteTodosAndResources(writer, parentIds),
+  );
+}
+
+export async function deleteTodoContents(
+  writer: Writer,
+  todoIds: string[],
+): Promise<void> {
+  await deleteSteps(writer, todoIds);
   await deleteChildren(
     writer,
     'note',
@@ -93,28 +143,15 @@ export async function deleteProjectContents(
   writer: Writer,
   projectIds: string[],
 ): Promise<void> {
-  const project = (child: { projectId: string | null }): string | null =>
-    child.projectId;
   await deleteTodoContents(
     writer,
-    await deleteChildren(
-      writer,
-      'todo',
-      isAnyOf(todos.projectId, projectIds),
-      project,
-    ),
+    await deleteTodosAndResources(writer, projectIds),
   );
   await deleteChildren(
     writer,
     'note',
     and(isAnyOf(notes.projectId, projectIds), standsAlone),
-    project,
-  );
-  await deleteChildren(
-    writer,
-    'resource',
-    isAnyOf(resources.projectId, projectIds),
-    project,
+    projectOf,
   );
 
   const linked = await findRecords(
@@ -132,22 +169,13 @@ export async function deleteProjectContents(
   );
 }
 
-/** Brings back exactly what was deleted along with these projects, and links their sessions again. */
-export async function restoreProjectContents(
-  writer: Writer,
-  projectIds: string[],
-): Promise<void> {
-  await restoreTodoContents(
-    writer,
-    await restoreChildren(writer, 'todo', projectIds),
-  );
-  await restoreChildren(writer, 'note', projectIds);
-  await restoreChildren(writer, 'resource', projectIds);
-
+async function relink(writer: Writer, where: SQL): Promise<void> {
+  const hasLiveProject = sql`exists (
+    select 1 from projects p where p.id = sessions.deletedProjectId and p.deletedAt is null)`;
   const unlinked = await findRecords(
     writer.db,
     'session',
-    isAnyOf(sessions.deletedProjectId, projectIds),
+    and(where, isNull(sessions.deletedAt), hasLiveProject),
   );
   await writer.save(
     'session',
@@ -159,8 +187,26 @@ export async function restoreProjectContents(
   );
 }
 
+/** Brings back exactly what was deleted along with these projects, and links their sessions again. */
+export async function restoreProjectContents(
+  writer: Writer,
+  projectIds: string[],
+): Promise<void> {
+  await restoreTodoContents(
+    writer,
+    await restoreChildren(writer, 'todo', projectIds),
+  );
+  await restoreChildren(writer, 'note', projectIds);
+  await restoreChildren(writer, 'resource', projectIds);
+  await relink(writer, isAnyOf(sessions.deletedProjectId, projectIds));
+}
+
+/** For restored sessions whose project came back while they were deleted. */
+export const relinkSessions = (writer: Writer, ids: string[]): Promise<void> =>
+  relink(writer, isAnyOf(sessions.id, ids));
+
 /** Deletes what the app made and no longer needs. Marked as deleted with itself, it stays out of Recently Deleted. */
-export async function withdraw<K extends 'todo' | 'note'>(
+export async function withdraw<K extends ChildKind>(
   writer: Writer,
   kind: K,
   record: RecordOf<K>,
@@ -170,5 +216,17 @@ export async function withdraw<K extends 'todo' | 'note'>(
   ]);
   if (kind === 'todo') {
     await deleteTodoContents(writer, [record.id]);
+  }
+}
+
+/** For a todo that was made afresh over its deletion: what it used to hold must not return to it. */
+export async function withdrawFormerContents(
+  writer: Writer,
+  todoId: string,
+): Promise<void> {
+  for (const kind of ['step', 'note'] as const) {
+    for (const child of await findDeletedWith(writer, kind, [todoId])) {
+      await withdraw(writer, kind, child);
+    }
   }
 }

@@ -1,0 +1,70 @@
+import type { RecordStore } from '../../db/recordStore';
+import {
+  hasUnchecked,
+  takeUnchecked,
+  type Unchecked,
+} from '../../db/repositories/syncRepository';
+import type { Writer } from '../../db/Writer';
+import {
+  deleteOrphans,
+  restoreProjectContents,
+  restoreTodoContents,
+} from '../trash/cascade';
+import { dropPositions, revivePositions } from '../trash/purge';
+
+const BATCH_SIZE = 1000;
+
+const restoreContents = {
+  project: restoreProjectContents,
+  todo: restoreTodoContents,
+};
+
+async function checkBatch(writer: Writer, onlyKind?: string): Promise<number> {
+  const taken = await takeUnchecked(writer.db, BATCH_SIZE, onlyKind);
+  const forThose = async (
+    matches: (record: Unchecked) => boolean,
+    act: (ids: string[]) => Promise<void>,
+  ): Promise<void> => {
+    const ids = taken.filter(matches).map(({ id }) => id);
+    if (ids.length > 0) {
+      await act(ids);
+    }
+  };
+
+  await forThose(
+    ({ purged }) => purged === true,
+    ids => dropPositions(writer, ids),
+  );
+  await forThose(
+    ({ purged }) => purged === false,
+    ids => revivePositions(writer, ids),
+  );
+  for (const parent of ['project', 'todo'] as const) {
+    await forThose(
+      ({ kind, deletedAt }) => kind === parent && deletedAt !== null,
+      ids => deleteOrphans(writer, parent, ids),
+    );
+    await forThose(
+      ({ kind, deletedAt }) => kind === parent && deletedAt === null,
+      ids => restoreContents[parent](writer, ids),
+    );
+  }
+  return taken.length;
+}
+
+/**
+ * Makes contents follow their parents: deleted with a deleted one, back with a
+ * live one. Only a complete pull shows which a parent is.
+ */
+export async function settleOrphans(records: RecordStore): Promise<void> {
+  if (!(await records.read(hasUnchecked))) {
+    return;
+  }
+  // Projects go first, since they decide whether their todos are live.
+  for (const onlyKind of ['project', undefined]) {
+    let checked: number;
+    do {
+      checked = await records.write(writer => checkBatch(writer, onlyKind));
+    } while (checked === BATCH_SIZE);
+  }
+}
