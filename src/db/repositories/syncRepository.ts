@@ -1,4 +1,4 @@
-import { and, count, eq, gt, ne } from 'drizzle-orm';
+import { and, count, eq, gt, ne, sql } from 'drizzle-orm';
 import type { SyncRecord } from '../../ports/SyncStore';
 import { isAnyOf, upsertRows } from '../bulk';
 import type { Db } from '../database';
@@ -94,7 +94,8 @@ export async function takeUnchecked(
       versions,
       and(eq(versions.id, unchecked.id), ne(kind, 'position')),
     )
-    .where(onlyKind === undefined ? undefined : eq(kind, onlyKind))
+    // With `=`, SQLite would turn the join around and read every version.
+    .where(onlyKind === undefined ? undefined : sql`${kind} is ${onlyKind}`)
     .limit(limit);
   await db.delete(unchecked).where(
     isAnyOf(
