@@ -28,13 +28,8 @@ function ToastBody({
   hide,
 }: ToastProps): ReactElement {
   const styles = useStyles();
-  const hasTimerBar = useAppSelector(state => state.timer.status !== 'idle');
-  const marginBottom =
-    useSafeAreaInsets().bottom +
-    ABOVE_TABS +
-    (hasTimerBar ? TIMER_BAR_ROOM : 0);
   return (
-    <View style={[styles.toast, { marginBottom }]}>
+    <View style={styles.toast}>
       {type === 'error' && <Icon glyph={CircleAlert} tone="onFill" />}
       <LiveText
         variant="row"
@@ -72,7 +67,15 @@ const config: ToastConfig = {
 };
 
 export function Toasts(): ReactElement {
-  return <Toast config={config} position="bottom" bottomOffset={0} />;
+  const { bottom } = useSafeAreaInsets();
+  const hasTimerBar = useAppSelector(state => state.timer.status !== 'idle');
+  return (
+    <Toast
+      config={config}
+      position="bottom"
+      bottomOffset={bottom + ABOVE_TABS + (hasTimerBar ? TIMER_BAR_ROOM : 0)}
+    />
+  );
 }
 
 const useStyles = themedStyles(colors => ({

@@ -83,7 +83,7 @@ export function SessionSheet({
           none={{ label: noProjectLabel, onPick: () => set('projectId')(null) }}
         />
       </Field>
-      <View style={layout.wrap}>
+      <View style={[layout.wrap, layout.stack]}>
         <Field label="Day" error={formState.errors.day?.message}>
           <DateInput
             label="Day"

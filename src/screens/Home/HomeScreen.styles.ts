@@ -16,7 +16,7 @@ export const styles = StyleSheet.create({
   editName: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 160,
+    flexBasis: 128,
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 52,

@@ -61,7 +61,7 @@ export function HomeScreen(): ReactElement {
     !quickNotes.data?.items.length
   ) {
     return (
-      <Screen {...heading}>
+      <Screen narrow {...heading}>
         <ScreenScroll>
           {counts.data && quickNotes.data ? (
             <Welcome />

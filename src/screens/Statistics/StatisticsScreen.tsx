@@ -94,15 +94,17 @@ export function StatisticsScreen(): ReactElement {
             ) : (
               <PremiumOffer />
             )}
-            <RowGroup>
-              <ActionRow
-                label="Session log"
-                detail="Add, correct or delete time"
-                glyph={History}
-                onPress={() => navigate('SessionLog', { projectId: null })}
-              />
-            </RowGroup>
           </Columns>
+        )}
+        {!waitingFor && (
+          <RowGroup>
+            <ActionRow
+              label="Session log"
+              detail="Add, correct or delete time"
+              glyph={History}
+              onPress={() => navigate('SessionLog', { projectId: null })}
+            />
+          </RowGroup>
         )}
       </ScreenScroll>
     </Screen>

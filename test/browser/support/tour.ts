@@ -6,6 +6,10 @@ type Visit = (name: string) => Promise<void>;
 function stops(app: App, visit: Visit) {
   const see = async (name: string) => {
     await app.page.waitForTimeout(120);
+    await app
+      .role('progressbar', 'Loading')
+      .first()
+      .waitFor({ state: 'hidden' });
     await visit(name);
   };
   const seeSheet = async (name: string) => {
