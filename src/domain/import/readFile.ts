@@ -1,0 +1,202 @@
+import { UserError } from '../../types/errors';
+import { BACKUP_FORMAT } from '../backupForm';
+import { SIGNATURE } from '../markdownForm';
+import { baseName, decodeText, fieldsOf, keyword, tidy } from './fileText';
+import { fit } from './fit';
+import {
+  measureJson,
+  measureRows,
+  refuseTooLarge,
+  refuseTooMany,
+} from './limits';
+import { readMarkdown } from './markdown';
+import {
+  recordCount,
+  type Imported,
+  type ReadContext,
+  type Source,
+} from './shape';
+import {
+  readSuperProductivity,
+  superProductivityStateIn,
+} from './superProductivity';
+import { possibleHeaders, type Header, type Table } from './table';
+import { readTickTick } from './tickTick';
+import { readTodoist } from './todoist';
+import { isZip, unzip } from './unzip';
+import { Warnings } from './Warnings';
+
+const COLUMNS = {
+  Todoist: {
+    needed: ['TYPE', 'CONTENT'],
+    usual: ['PRIORITY', 'INDENT', 'DATE_LANG'],
+  },
+  TickTick: {
+    needed: ['List Name', 'Title'],
+    usual: ['Folder Name', 'Is Check list', 'Is All Day'],
+  },
+};
+
+/** What comes along when JSON is copied from a chat or a web page. */
+const JSON_LEAD = /^\s*(?:(?:```|\/\/).*\s+){0,20}/;
+/** Not "[", which also opens a Markdown link or checkbox. */
+const JSON_START = /^(?:\{\s*(?:["}]|$)|\[\s*(?:\[\s*)?[{"]|(?:\[\s*){3})/;
+const OTHER_DOCUMENT =
+  /^\s*(?:\{\\rtf|<\?xml|<!doctype|<html|%PDF|BEGIN:VCALENDAR)/i;
+
+const unknownKind = (what: string): UserError =>
+  new UserError(
+    `${what} Furrow reads its own backups, Markdown checklists, and exports from Todoist, TickTick and Super Productivity.`,
+  );
+
+/** A backup is checked against the records' own rules, further up. */
+type Backup = { backup: Record<string, unknown> };
+
+/** Null if the text is not that app's table. */
+function findHeader(text: string, app: keyof typeof COLUMNS): Header | null {
+  const { needed, usual } = COLUMNS[app];
+  const missingFrom = (header: Header, columns: string[]): string[] =>
+    columns.filter(column => !header.names.includes(keyword(column)));
+  const headers = possibleHeaders(text).filter(({ names }) => names.length > 1);
+  const complete = headers.find(
+    header => missingFrom(header, needed).length === 0,
+  );
+  const partial = headers.find(
+    header => missingFrom(header, usual).length <= 1,
+  );
+  if (!complete && partial) {
+    throw new UserError(
+      `This ${app} file has no “${missingFrom(partial, needed)[0]}” column. Export it again.`,
+    );
+  }
+  return complete ?? null;
+}
+
+function readJson(text: string, context: ReadContext): Source | Backup {
+  measureJson(text);
+  let json: unknown;
+  try {
+    json = JSON.parse(text.endsWith('```') ? text.slice(0, -3) : text);
+  } catch {
+    // The engine's own message would quote the file, which can hold passwords.
+    throw new UserError(
+      'This file is cut off or damaged: it isn’t complete, valid JSON. Export or download it again.',
+    );
+  }
+  if (fieldsOf(json).format === BACKUP_FORMAT) {
+    return { backup: fieldsOf(json) };
+  }
+  const state = superProductivityStateIn(json);
+  if (!state) {
+    throw unknownKind(
+      'This JSON file is from an app that Furrow doesn’t know.',
+    );
+  }
+  return readSuperProductivity(state, context);
+}
+
+function readText(
+  name: string,
+  bytes: Uint8Array,
+  context: ReadContext,
+): Source | Backup {
+  const text = decodeText(bytes);
+  const json = text.replace(JSON_LEAD, '');
+  if (!/\S/.test(text)) {
+    throw new UserError('This file is empty. Export it again.');
+  }
+  if (JSON_START.test(json)) {
+    return readJson(json.trimEnd(), context);
+  }
+  const isSharedProject = text.trimEnd().endsWith(SIGNATURE);
+  const todoist = isSharedProject ? null : findHeader(text, 'Todoist');
+  const header = isSharedProject
+    ? null
+    : (todoist ?? findHeader(text, 'TickTick'));
+  measureRows(text, header !== null);
+  if (header) {
+    const table = { name, text: tidy(text), header };
+    return todoist
+      ? readTodoist([table], context)
+      : readTickTick(table, context);
+  }
+  // Anything at all can be read as a todo a line, so here the name has to help.
+  const isOtherTable =
+    /\.[ct]sv$/i.test(name) &&
+    possibleHeaders(text).some(({ names }) => names.length > 1);
+  if (
+    OTHER_DOCUMENT.test(text) ||
+    ((isOtherTable || /\.json$/i.test(name)) && !/\[[ x]\] /i.test(text))
+  ) {
+    throw unknownKind(
+      isOtherTable
+        ? 'This table doesn’t have the columns that Furrow looks for.'
+        : 'This kind of file can’t be imported.',
+    );
+  }
+  return readMarkdown(name, tidy(text), context);
+}
+
+function readZip(zip: Uint8Array, context: ReadContext): Source | Backup {
+  const files = unzip(zip);
+  const [only] = files;
+  if (only && files.size === 1) {
+    return readText(...only, context);
+  }
+  const tables: Table[] = [];
+  let rows = 0;
+  for (const [name, bytes] of files) {
+    let text = '';
+    let header: Header | null = null;
+    try {
+      text = decodeText(bytes);
+      header = findHeader(text, 'Todoist');
+    } catch {
+      // Listed below, so that one bad file does not stop the rest.
+    }
+    if (header) {
+      rows += measureRows(text, true);
+      refuseTooMany(rows);
+      tables.push({ name, text: tidy(text), header });
+    } else {
+      context.warnings.add(
+        'Files that aren’t Todoist projects in UTF-8 are left out',
+        baseName(name),
+      );
+    }
+  }
+  if (tables.length === 0) {
+    throw new UserError(
+      'This file holds no Todoist projects. If it is a spreadsheet, save it as CSV. If it is a ZIP of other files, unzip it first.',
+    );
+  }
+  return readTodoist(tables, context);
+}
+
+/** Tells the file's kind from its content and reads it. Every refusal is a `UserError`. */
+export function readFile(
+  name: string,
+  bytes: Uint8Array,
+  where: Omit<ReadContext, 'warnings'>,
+): Imported | Backup {
+  refuseTooLarge(bytes.length);
+  const context = { ...where, warnings: new Warnings() };
+  const source = isZip(bytes)
+    ? readZip(bytes, context)
+    : readText(name, bytes, context);
+  if ('backup' in source) {
+    return source;
+  }
+  const imported = fit(source, context.warnings);
+  const records = recordCount(imported);
+  refuseTooMany(records);
+  if (records === 0) {
+    throw new UserError(
+      [
+        `This ${source.name} file has no projects, tasks or notes in it.`,
+        ...imported.warnings,
+      ].join(' '),
+    );
+  }
+  return imported;
+}

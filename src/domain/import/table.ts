@@ -1,0 +1,108 @@
+import Papa from 'papaparse';
+import { UserError } from '../../types/errors';
+import { keyword } from './fileText';
+
+const DELIMITERS = [',', ';', '\t'];
+const HEADER_REACH = { characters: 20_000, lines: 40 };
+const FROM_FIRST_CHECKBOX = /^ *[-*+] \[.\] [^]*/m;
+/** Finding each one can take a pass over the rest of the file. */
+const MOST_BROKEN_ROWS = 20;
+
+export interface Header {
+  /** Column names as keywords. */
+  names: string[];
+  delimiter: string;
+  /** How many lines are above it. */
+  line: number;
+}
+
+export interface Table {
+  /** The file's name. */
+  name: string;
+  text: string;
+  header: Header;
+}
+
+export interface Row {
+  cells: string[];
+  /** The trimmed cell under that keyword, or nothing if there is no such column. */
+  get(column: string): string;
+  /** It has a stray quote, or text beyond the last column. */
+  isBroken: boolean;
+}
+
+/** Every way to read one of the first lines as column names. A checklist has none. */
+export const possibleHeaders = (text: string): Header[] =>
+  text
+    .slice(0, HEADER_REACH.characters)
+    .replace(FROM_FIRST_CHECKBOX, '')
+    .split(/\r\n?|\n/, HEADER_REACH.lines)
+    .flatMap((content, line) =>
+      DELIMITERS.map(delimiter => ({
+        names: content.split(delimiter).map(keyword),
+        delimiter,
+        line,
+      })),
+    );
+
+/** NaN unless the cell is a number, as a person or a spreadsheet writes one. Empty is zero. */
+export const numberIn = (cell: string): number =>
+  Number(cell.normalize('NFKC').replace('−', '-').replace(',', '.'));
+
+const lineEnd = (text: string, from: number): number =>
+  text.indexOf('\n', from) + 1 || text.length;
+
+/** Visits the rows below the header that hold something. Lines end in "\n". */
+export function forEachRow(
+  text: string,
+  { names, delimiter, line }: Header,
+  visit: (row: Row) => void,
+): void {
+  const take = (cells: string[], hasStrayQuote: boolean): void => {
+    const hasText = (cell: string): boolean => /[^\s`]/.test(cell);
+    if (cells.some(hasText)) {
+      visit({
+        cells,
+        get: column => cells[names.indexOf(column)]?.trim() ?? '',
+        isBroken: hasStrayQuote || cells.slice(names.length).some(hasText),
+      });
+    }
+  };
+
+  let at = 0;
+  for (let skipped = 0; skipped <= line; skipped++) {
+    at = lineEnd(text, at);
+  }
+  for (let broken = 0; broken <= MOST_BROKEN_ROWS; broken++) {
+    const start = at;
+    let isStuck = false;
+    Papa.parse<string[]>(text.slice(start).trimEnd(), {
+      delimiter,
+      newline: '\n',
+      fastMode: false,
+      step({ data, errors, meta }, parser) {
+        if (errors.length > 0) {
+          isStuck = true;
+          parser.abort();
+        } else {
+          take(data, false);
+          at = start + meta.cursor;
+        }
+      },
+    });
+    if (!isStuck) {
+      return;
+    }
+    // A stray quote would swallow the rows after it, so its line is read on its own.
+    const end = lineEnd(text, at);
+    const cells = text.slice(at, end).trimEnd().split(delimiter);
+    take(
+      cells.map(cell => cell.replace(/^"(.*)"$/, '$1')),
+      true,
+    );
+    at = end;
+  }
+  throw new UserError(
+    'Too many rows in this file have a quotation mark that is never closed. Export it again.',
+  );
+}

@@ -1,0 +1,55 @@
+import { chunk } from 'es-toolkit/array';
+import type { RecordKind, RecordOf } from '../../db/recordKinds';
+import { getRecords } from '../../db/repositories/recordRepository';
+import type { DraftOf, Writer } from '../../db/Writer';
+import {
+  deleteProjectContents,
+  deleteTodoContents,
+  restoreProjectContents,
+  restoreTodoContents,
+} from '../trash/cascade';
+import { BATCH_RECORDS, idsOf } from './batches';
+
+/** A project's contents come back in one go, so a few projects make a batch. */
+const PROJECTS_AT_ONCE = 10;
+
+type Cascade = typeof deleteTodoContents;
+
+export const contentsOf: Partial<
+  Record<RecordKind, { remove: Cascade; restore: Cascade }>
+> = {
+  project: { remove: deleteProjectContents, restore: restoreProjectContents },
+  todo: { remove: deleteTodoContents, restore: restoreTodoContents },
+};
+
+/**
+ * Writes drafts over their own deletions, stamped afresh. What was deleted
+ * along with them returns too, as from Recently Deleted. `replaced` holds the
+ * deleted rows that had not been purged yet.
+ */
+export async function revive<K extends RecordKind>(
+  writer: Writer,
+  kind: K,
+  drafts: DraftOf<K>[],
+): Promise<{ written: RecordOf<K>[]; replaced: RecordOf<K>[] }> {
+  if (drafts.length === 0) {
+    return { written: [], replaced: [] };
+  }
+  const byId = new Map(drafts.map(draft => [draft.id, draft]));
+  const replaced = await getRecords(writer.db, kind, idsOf(drafts));
+  await writer.keepLosers(
+    kind,
+    replaced.map(loser => ({
+      loser,
+      winner: byId.get(loser.id) as Partial<RecordOf<K>>,
+    })),
+  );
+  const written = await writer.save(kind, drafts);
+  for (const ids of chunk(
+    idsOf(drafts),
+    kind === 'project' ? PROJECTS_AT_ONCE : BATCH_RECORDS,
+  )) {
+    await contentsOf[kind]?.restore(writer, ids);
+  }
+  return { written, replaced };
+}
