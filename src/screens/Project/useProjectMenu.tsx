@@ -1,13 +1,17 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { usePremiumGate } from '../../components/Premium/usePremiumGate';
 import { ProjectSheet } from '../../components/Project/ProjectSheet';
 import { ConfirmSheet } from '../../components/Sheet/ConfirmSheet';
 import { MenuSheet } from '../../components/Sheet/MenuSheet';
 import { useOpenSheet } from '../../components/Sheet/SheetStack';
+import { MarkdownSheet } from '../../components/Transfer/MarkdownSheet';
+import { TimesheetSheet } from '../../components/Transfer/TimesheetSheet';
 import { showToast } from '../../hooks/toast';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -73,6 +77,16 @@ export function useProjectMenu(): (project: ProjectLabel) => void {
             glyph: LayoutTemplate,
             badge: !isPremium && 'Premium',
             onPress: () => withPremium(saveAsTemplate),
+          },
+          {
+            label: 'Share as Markdown',
+            glyph: Share,
+            onPress: () => openSheet(<MarkdownSheet project={project} />),
+          },
+          {
+            label: 'Export timesheet',
+            glyph: FileSpreadsheet,
+            onPress: () => openSheet(<TimesheetSheet of={id} />),
           },
           status === 'active'
             ? {

@@ -3,9 +3,12 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { useNewProject } from '../../../components/Project/useNewProject';
+import { useOpenSheet } from '../../../components/Sheet/SheetStack';
+import { OpenFileSheet } from '../../../components/Transfer/OpenFileSheet';
 
 export function Welcome(): ReactElement {
   const newProject = useNewProject();
+  const openSheet = useOpenSheet();
   return (
     <EmptyState
       glyph={Sprout}
@@ -13,6 +16,11 @@ export function Welcome(): ReactElement {
       message="Keep its todos, notes and links together, then give it 25 minutes."
     >
       <Button label="Create your first project" onPress={newProject} />
+      <Button
+        label="Import from another app"
+        kind="plain"
+        onPress={() => openSheet(<OpenFileSheet purpose="import" />)}
+      />
     </EmptyState>
   );
 }
