@@ -1,7 +1,15 @@
 import { checkBundle } from './bundle';
+import { checkModules } from './modules';
+import { checkPlists } from './plists';
+import { checkProject } from './project';
+import { checkSwift } from './swift';
 
 /** Each throws, or says what it found in order. */
 const CHECKS: Record<string, () => string | Promise<string>> = {
+  project: checkProject,
+  plists: checkPlists,
+  swift: checkSwift,
+  modules: checkModules,
   bundle: checkBundle,
 };
 

@@ -1,3 +1,5 @@
+import { difference } from 'es-toolkit/array';
+import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
@@ -43,3 +45,22 @@ export const filesIn = (folder: string): string[] =>
 /** The first group of each match. */
 export const captures = (text: string, pattern: RegExp): string[] =>
   [...text.matchAll(pattern)].map(([, group = '']) => group);
+
+export function assertAmong(
+  items: string[],
+  known: string[],
+  problem: string,
+): void {
+  const strays = difference(items, known);
+  assert(strays.length === 0, `${problem}: ${strays.join(', ')}`);
+}
+
+/** Our own files under ios/, without what Xcode and CocoaPods put there. */
+export const nativeFiles = (): string[] =>
+  readdirSync('ios', { withFileTypes: true })
+    .filter(entry => entry.isDirectory())
+    .filter(({ name }) => !/^(Pods|build)$|\.xc\w+$/.test(name))
+    .flatMap(({ name }) => filesIn(join('ios', name)));
+
+export const swiftFiles = (): string[] =>
+  nativeFiles().filter(path => path.endsWith('.swift'));
