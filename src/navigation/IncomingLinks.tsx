@@ -1,5 +1,9 @@
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { usePremiumGate } from '../components/Premium/usePremiumGate';
+import {
+  SheetStackContext,
+  type SheetStack,
+} from '../components/Sheet/SheetStack';
 import { parseLink } from '../domain/links';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useLatest } from '../hooks/useLatest';
@@ -13,10 +17,20 @@ const TABS = {
 } as const;
 const HOME_SCREENS = { today: 'Today', notes: 'QuickNotes' } as const;
 
+/** A sheet with unsaved typing stays, and so do those below it. */
+function closeIdleSheets(sheets: SheetStack): void {
+  const open = sheets.entries.get();
+  const lowest = open[open.findLastIndex(({ guard }) => guard.current) + 1];
+  if (lowest) {
+    sheets.close(lowest.id);
+  }
+}
+
 /** Opens the screen that a widget, the Lock Screen timer or an alert links to. */
 export function IncomingLinks(): null {
   const { links } = useServices().ports;
   const { navigate, openTab, openProject } = useAppNavigation();
+  const sheets = useContext(SheetStackContext);
   const showPaywall = usePremiumGate();
 
   const follow = useLatest((url: string | null) => {
@@ -24,6 +38,7 @@ export function IncomingLinks(): null {
     if (!link) {
       return;
     }
+    closeIdleSheets(sheets);
     switch (link.to) {
       case 'project':
         return openProject(link.id);
