@@ -1,3 +1,4 @@
+import Lock from 'lucide-react-native/icons/lock';
 import {
   useEffect,
   useState,
@@ -5,7 +6,13 @@ import {
   type ReactElement,
 } from 'react';
 import { COLORS, type Scheme } from '../../src/constants/colors';
-import { countdownText, joinDetails } from '../../src/domain/wording';
+import { dayAt } from '../../src/domain/days';
+import {
+  clockTime,
+  countdownText,
+  joinDetails,
+  shortDate,
+} from '../../src/domain/wording';
 import type { Instant } from '../../src/types/fields';
 import { useWatched } from '../panel/controls';
 import { clock } from '../standIns/clock';
@@ -13,6 +20,12 @@ import { WIDGET_KINDS, type WidgetKind } from './faces';
 import { Bar, Opens } from './parts';
 import { liveActivity, widgetSnapshot } from './standIn';
 import './widgets.css';
+
+function staleTime(at: Instant, now: Instant): string {
+  const day = dayAt(at, clock);
+  const date = day === dayAt(now, clock) ? '' : `${shortDate(day, day)}, `;
+  return `As of ${date}${clockTime(at, clock.utcOffsetMin(at))}`;
+}
 
 function Widget({
   kind: { title, Symbol, link, needsPremium, size, face },
@@ -37,15 +50,17 @@ function Widget({
       <div className="face">
         {isLocked ? (
           <>
-            <b>Premium</b>
+            <b>
+              <Lock size={13} aria-hidden /> Premium
+            </b>
             <span className="muted">Tap to unlock this widget.</span>
           </>
         ) : (
           face(snapshot, entry)
         )}
       </div>
-      {!isLocked && entry.staleLabel && (
-        <small className="muted">{entry.staleLabel}</small>
+      {!isLocked && entry.isStale && (
+        <small className="muted">{staleTime(snapshot.generatedAt, now)}</small>
       )}
     </article>
   );

@@ -1,5 +1,5 @@
 import type { TimeZone } from '../ports/Clock';
-import type { Day, Instant } from '../types/fields';
+import type { Instant } from '../types/fields';
 import type { Settings } from '../types/settings';
 import type { TimerState } from '../types/timer';
 import type { DayTotal } from '../types/views';
@@ -14,7 +14,7 @@ import {
   wallTime,
 } from './days';
 import { goalPercent, sumTotals } from './statistics';
-import { clockTime, shortDate, wholeMinutes } from './wording';
+import { wholeMinutes } from './wording';
 
 const STALE_AFTER_MS = 30 * MINUTE_MS;
 
@@ -45,12 +45,6 @@ function totalsAt(at: Instant, { totals, timer }: TimelineFacts): DayTotal[] {
   return [...totals, finished];
 }
 
-function staleLabelOn(today: Day, { now, zone }: TimelineFacts): string {
-  const day = dayAt(now, zone);
-  const date = day === today ? '' : `${shortDate(day, day)}, `;
-  return `Updated ${date}${clockTime(now, zone.utcOffsetMin(now))}`;
-}
-
 function entryAt(at: Instant, facts: TimelineFacts): WidgetEntry {
   const { weekStart, weeklyGoalMin } = facts.settings;
   const today = dayAt(at, facts.zone);
@@ -68,8 +62,7 @@ function entryAt(at: Instant, facts: TimelineFacts): WidgetEntry {
     weekFocusMin: wholeMinutes(ofWeek.focusSec),
     towardGoalMin: wholeMinutes(ofWeek.completedSec),
     goalPercent: goalPercent(ofWeek.completedSec, weeklyGoalMin),
-    staleLabel:
-      at - facts.now >= STALE_AFTER_MS ? staleLabelOn(today, facts) : null,
+    isStale: at - facts.now >= STALE_AFTER_MS,
   };
 }
 

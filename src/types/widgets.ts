@@ -18,8 +18,8 @@ export interface WidgetEntry {
   /** From completed sessions only. */
   towardGoalMin: number;
   goalPercent: number;
-  /** Such as "Updated 14:05", once the snapshot is stale. */
-  staleLabel: string | null;
+  /** Whether to show `generatedAt`. */
+  isStale: boolean;
 }
 
 export interface WidgetSnapshot {

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { dayAt } from '../../src/domain/days';
 import { newId } from '../../src/domain/ids';
 import { widgetNote } from '../../src/domain/widgetNote';
-import { clockTime } from '../../src/domain/wording';
 import { takeSnapshot } from '../../src/services/widgets/takeSnapshot';
 import { TestDevice } from '../support/TestDevice';
 
@@ -46,16 +45,15 @@ test('Sunday night’s snapshot shows nothing for today or this week on Monday m
   await addSession(device, '2027-01-08', 50);
   await addSession(device, '2027-01-10', 25);
   const snapshot = await takeSnapshot(device.app);
-  const time = clockTime(snapshot.generatedAt, 60);
 
   expect(snapshot).toMatchObject({ todayFocusMin: 25, weekFocusMin: 75 });
   expect(shownAt(snapshot, '2027-01-10T22:29+01:00')).toMatchObject({
     goalPercent: 12,
-    staleLabel: null,
+    isStale: false,
   });
   expect(shownAt(snapshot, '2027-01-10T22:30+01:00')).toMatchObject({
     todayFocusMin: 25,
-    staleLabel: `Updated ${time}`,
+    isStale: true,
   });
   expect(shownAt(snapshot, '2027-01-11T07:00+01:00')).toEqual({
     at: Date.parse('2027-01-11T00:00+01:00'),
@@ -63,7 +61,7 @@ test('Sunday night’s snapshot shows nothing for today or this week on Monday m
     weekFocusMin: 0,
     towardGoalMin: 0,
     goalPercent: 0,
-    staleLabel: `Updated 10 Jan, ${time}`,
+    isStale: true,
   });
 });
 
@@ -133,7 +131,7 @@ test('at any later time, the widgets show what the app would if it were opened',
         todayFocusMin: today.focusSec / 60,
         weekFocusMin: week.focusSec / 60,
         towardGoalMin: week.completedSec / 60,
-        staleLabel: given.laterMin < 30 ? null : expect.any(String),
+        isStale: given.laterMin >= 30,
       });
     }),
     { numRuns: 60 },
