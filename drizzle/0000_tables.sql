@@ -154,10 +154,12 @@ CREATE TABLE `set_aside` (
 );
 --> statement-breakpoint
 CREATE TABLE `unchecked` (
-	`id` text PRIMARY KEY NOT NULL
+	`entry` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `versions` (
+	`turn` integer PRIMARY KEY NOT NULL,
 	`kind` text NOT NULL,
 	`id` text NOT NULL,
 	`updatedAt` integer NOT NULL,
@@ -168,10 +170,10 @@ CREATE TABLE `versions` (
 	`unsent` integer NOT NULL,
 	`purged` integer NOT NULL,
 	`tag` text,
-	`extra` text,
-	PRIMARY KEY(`id`, `kind`)
+	`extra` text
 );
 --> statement-breakpoint
+CREATE UNIQUE INDEX `versions_by_record` ON `versions` (`id`,`kind`);--> statement-breakpoint
 CREATE INDEX `versions_unsent` ON `versions` (`unsent`) WHERE unsent = 1;--> statement-breakpoint
 CREATE INDEX `versions_preceding` ON `versions` (`precedes`) WHERE precedes is not null;--> statement-breakpoint
 CREATE INDEX `versions_to_purge` ON `versions` (`deletedAt`) WHERE deletedAt is not null and purged = 0;

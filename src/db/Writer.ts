@@ -1,3 +1,4 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { chunk } from 'es-toolkit/array';
 import type { Placed } from '../domain/ordering';
 import { LOWEST_STAMP, nextStamp, withSeen } from '../domain/versions';
@@ -13,18 +14,23 @@ import {
   type RecordTable,
 } from './recordKinds';
 import {
+  dropFromSearch,
   indexForSearch,
   trackProjectActivity,
 } from './repositories/derivedRepository';
 import {
   applyPositions,
   getLiveRecord,
+  getRecords,
   ORDERED_KINDS,
 } from './repositories/recordRepository';
 import {
   getVersions,
+  queueRows,
   sendBefore,
+  setEntries,
   setVersions,
+  type Entry,
 } from './repositories/versionRepository';
 
 /** Small enough that preparing one batch never holds up a frame for long. */
@@ -42,6 +48,14 @@ export interface Change {
   /** Whether the change left something to send. */
   unsent: boolean;
 }
+
+/** New values, or columns to take them from. */
+export type Revision = Partial<
+  Record<
+    'deletedAt' | 'deletedWith' | 'projectId' | 'deletedProjectId',
+    SQLWrapper | Instant | null
+  >
+>;
 
 /** Two versions of one record. */
 export interface Contest<K extends RecordKind> {
@@ -139,29 +153,55 @@ export class Writer {
     );
   }
 
+  /**
+   * Sets some columns of every matching record as its newest version, and
+   * returns their ids. The rows stay in SQLite, so thousands cost little.
+   * Nothing is validated: it is for deleting, restoring and relinking.
+   */
+  async revise(
+    kind: RecordKind,
+    where: SQL | undefined,
+    changes: Revision,
+  ): Promise<string[]> {
+    const { table } = recordKinds[kind];
+    const revised = await this.db
+      .update(table)
+      .set({
+        ...changes,
+        updatedAt: sql`max(${this.now}, updatedAt + 1)`,
+        writerId: this.writerId,
+      })
+      .where(where)
+      .returning({ id: table.id });
+    const ids = revised.map(({ id }) => id as string);
+    if (ids.length > 0) {
+      await this.followRevision(kind, ids, Boolean(changes.deletedAt));
+    }
+    return ids;
+  }
+
   /** Stores valid records under the stamps they already carry. */
   async put<K extends RecordKind>(
     kind: K,
     records: readonly RecordOf<K>[],
     origin: Origin,
   ): Promise<void> {
-    const placedKinds = ORDERED_KINDS.filter(
-      ordered => kind === 'position' || kind === ordered,
-    );
     for (const batch of chunk(records, BATCH_SIZE)) {
-      await upsertRows<RecordTable>(this.db, recordKinds[kind].table, batch);
+      await this.putRows(kind, batch);
       await this.track(kind, batch, origin);
-      await indexForSearch(this.db, kind, batch);
-      await trackProjectActivity(this.db, kind, batch);
-      for (const placed of placedKinds) {
-        await applyPositions(
-          this.db,
-          placed,
-          batch.map(record => record.id),
-        );
-        this.change.kinds.add(placed);
-      }
     }
+  }
+
+  /** As `put`, for a merge that has worked out the sync entries itself. */
+  async putMerged<K extends RecordKind>(
+    kind: K,
+    records: readonly RecordOf<K>[],
+    entries: readonly Entry[],
+  ): Promise<void> {
+    for (const batch of chunk(records, BATCH_SIZE)) {
+      await this.putRows(kind, batch);
+    }
+    await setEntries(this.db, entries);
   }
 
   /** Notes the current versions for sync. Settings, which have no table, call only this. */
@@ -174,6 +214,51 @@ export class Writer {
     await setVersions(this.db, kind, records, unsent);
     this.change.kinds.add(kind);
     this.change.unsent ||= unsent;
+  }
+
+  private async putRows<K extends RecordKind>(
+    kind: K,
+    batch: readonly RecordOf<K>[],
+  ): Promise<void> {
+    await upsertRows<RecordTable>(this.db, recordKinds[kind].table, batch);
+    await indexForSearch(this.db, kind, batch);
+    await trackProjectActivity(this.db, kind, batch);
+    this.change.kinds.add(kind);
+    for (const placed of ORDERED_KINDS) {
+      if (kind === 'position' || kind === placed) {
+        await applyPositions(
+          this.db,
+          placed,
+          batch.map(record => record.id),
+        );
+        this.change.kinds.add(placed);
+      }
+    }
+  }
+
+  private async followRevision(
+    kind: RecordKind,
+    ids: string[],
+    areDeleted: boolean,
+  ): Promise<void> {
+    if (kind === 'note') {
+      // A note must also list its new stamp among those that it has seen.
+      const notes = await getRecords(this.db, kind, ids);
+      await this.put(
+        kind,
+        notes.map(note => ({ ...note, seen: withSeen(note.seen, note) })),
+        'local',
+      );
+      return;
+    }
+    await queueRows(this.db, kind, ids);
+    if (recordKinds[kind].searchText) {
+      await (areDeleted
+        ? dropFromSearch(this.db, ids)
+        : indexForSearch(this.db, kind, await getRecords(this.db, kind, ids)));
+    }
+    this.change.kinds.add(kind);
+    this.change.unsent = true;
   }
 
   private async stampAndPut<K extends RecordKind>(

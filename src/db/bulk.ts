@@ -1,11 +1,42 @@
-import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import {
+  getTableColumns,
+  sql,
+  type InferModelFromColumns,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Db } from './database';
 
 // Lists travel as one JSON parameter: one round trip, and no limit on their length.
 
-export const isAnyOf = (column: SQLWrapper, values: readonly string[]): SQL =>
+export const isAnyOf = (
+  column: SQLWrapper,
+  values: readonly (string | number)[],
+): SQL =>
   sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+
+/** Rows come back as JSON too, since a driver spends more on each value than SQLite does. */
+export async function selectRows<C extends Record<string, SQLiteColumn>>(
+  db: Db,
+  columns: C,
+  from: SQL,
+): Promise<InferModelFromColumns<C>[]> {
+  const fields = Object.entries(columns);
+  const names = fields.map(([, column]) => `"${column.name}"`).join();
+  const rows = await db.values<[string]>(
+    sql`select json_array(${sql.raw(names)}) from ${from}`,
+  );
+  return rows.map(([json]) => {
+    const values: unknown[] = JSON.parse(json);
+    const row: Record<string, unknown> = {};
+    fields.forEach(([key, column], index) => {
+      const value = values[index];
+      row[key] = value === null ? null : column.mapFromDriverValue(value);
+    });
+    return row as InferModelFromColumns<C>;
+  });
+}
 
 /**
  * Inserts the rows, or updates those that exist and meet `onlyIf`. Only the

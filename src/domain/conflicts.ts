@@ -11,11 +11,13 @@ export const hasSameText = (a: NoteText, b: Partial<NoteText>): boolean =>
  * stamps included. The copy of a deleted version is deleted too.
  */
 export function conflictCopyOf(loser: Note): Note {
+  const id = derivedId('conflict', loser.id, loser.writerId, loser.updatedAt);
   const stamp = { updatedAt: LOWEST_STAMP, writerId: loser.writerId };
   return {
     ...loser,
     ...stamp,
-    id: derivedId('conflict', loser.id, loser.writerId, loser.updatedAt),
+    id,
+    deletedWith: loser.deletedWith === loser.id ? id : loser.deletedWith,
     conflictOf: loser.id,
     // Untied from its todo, so that it shows in the notes list.
     todoId: null,

@@ -145,7 +145,7 @@ export const sessionSchema = versionSchema.extend({
   endedAt: instant,
   /** The local day and offset at the start, kept so that travel does not move history. */
   day,
-  utcOffsetMin: z.int(),
+  utcOffsetMin: z.int().min(-1440).max(1440),
   completed: z.boolean(),
   /** An imported session has a day and a length but no true clock times. */
   source: z.enum(['timer', 'manual', 'import']),

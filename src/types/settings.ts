@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { keepingUnknown } from './records';
 
 export const SETTING_RANGES = {
   focusMin: { min: 5, max: 90 },
@@ -42,7 +43,9 @@ export const settingsSchema = z.object({
   weeklyGoalMin: inRange('weeklyGoalMin'),
   theme: z.enum(['system', 'light', 'dark']),
   weekStart: z.enum(['mon', 'sun']),
-  dashboardCards: z.array(dashboardCardSchema).refine(holdsEachCardOnce),
+  dashboardCards: z
+    .array(keepingUnknown(dashboardCardSchema))
+    .refine(holdsEachCardOnce),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 export type SettingName = keyof Settings;

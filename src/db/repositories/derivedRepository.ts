@@ -5,6 +5,13 @@ import type { Db } from '../database';
 import { recordKinds, type RecordKind, type RecordOf } from '../recordKinds';
 import { projectActivity, searchEntries } from '../schema/derived';
 
+export async function dropFromSearch(
+  db: Db,
+  ids: readonly string[],
+): Promise<void> {
+  await db.delete(searchEntries).where(isAnyOf(searchEntries.id, ids));
+}
+
 export async function indexForSearch<K extends RecordKind>(
   db: Db,
   kind: K,
@@ -20,8 +27,10 @@ export async function indexForSearch<K extends RecordKind>(
       const { title, body = '' } = searchText(record);
       return { kind, id: record.id, title: fold(title), body: fold(body) };
     });
-  const ids = records.map(record => record.id);
-  await db.delete(searchEntries).where(isAnyOf(searchEntries.id, ids));
+  await dropFromSearch(
+    db,
+    records.map(record => record.id),
+  );
   await upsertRows(db, searchEntries, entries);
 }
 

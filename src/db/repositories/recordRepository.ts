@@ -1,5 +1,5 @@
-import { and, eq, type SQL } from 'drizzle-orm';
-import { isAnyOf } from '../bulk';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { isAnyOf, selectRows } from '../bulk';
 import type { Db } from '../database';
 import {
   RECORD_KINDS,
@@ -21,7 +21,8 @@ export async function findRecords<K extends RecordKind>(
   where?: SQL,
 ): Promise<RecordOf<K>[]> {
   const table: RecordTable = recordKinds[kind].table;
-  return (await db.select().from(table).where(where)) as RecordOf<K>[];
+  const from = sql`${table} where ${where ?? sql`true`}`;
+  return (await selectRows(db, getTableColumns(table), from)) as RecordOf<K>[];
 }
 
 export const getRecords = <K extends RecordKind>(

@@ -1,6 +1,6 @@
-import { and, count, eq, gt, ne, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, gt, ne, sql } from 'drizzle-orm';
 import type { SyncRecord } from '../../ports/SyncStore';
-import { isAnyOf, upsertRows } from '../bulk';
+import { isAnyOf, selectRows, upsertRows } from '../bulk';
 import type { Db } from '../database';
 import { binding, setAside, unchecked, versions } from '../schema/sync';
 
@@ -63,13 +63,10 @@ export async function countSetAside(db: Db): Promise<number> {
   return row?.total ?? 0;
 }
 
-/** Its other fields are null until the record itself has arrived. */
-export interface Unchecked {
-  id: string;
-  kind: string | null;
-  deletedAt: number | null;
-  purged: boolean | null;
-}
+export type Unchecked = Pick<
+  typeof versions.$inferSelect,
+  'id' | 'kind' | 'deletedAt' | 'purged'
+>;
 
 export const addUnchecked = (db: Db, ids: readonly string[]): Promise<void> =>
   upsertRows(
@@ -87,21 +84,21 @@ export async function takeUnchecked(
   onlyKind?: string,
 ): Promise<Unchecked[]> {
   const { kind, deletedAt, purged } = versions;
-  const taken = await db
-    .select({ id: unchecked.id, kind, deletedAt, purged })
-    .from(unchecked)
-    .leftJoin(
-      versions,
-      and(eq(versions.id, unchecked.id), ne(kind, 'position')),
-    )
-    // With `=`, SQLite would turn the join around and read every version.
-    .where(onlyKind === undefined ? undefined : sql`${kind} is ${onlyKind}`)
-    .limit(limit);
+  const taken = await selectRows(
+    db,
+    { ...getTableColumns(unchecked), kind, deletedAt, purged },
+    sql`unchecked cross join versions using (id)
+      where ${onlyKind === undefined ? ne(kind, 'position') : eq(kind, onlyKind)} limit ${limit}`,
+  );
   await db.delete(unchecked).where(
     isAnyOf(
-      unchecked.id,
-      taken.map(({ id }) => id),
+      unchecked.entry,
+      taken.map(({ entry }) => entry),
     ),
   );
   return taken;
+}
+
+export async function clearUnchecked(db: Db): Promise<void> {
+  await db.delete(unchecked);
 }

@@ -2,16 +2,17 @@ import { and, count, eq, getTableColumns, lte, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit/object';
 import type { Instant } from '../../types/fields';
 import type { Version } from '../../types/records';
-import { isAnyOf, upsertRows } from '../bulk';
+import { isAnyOf, selectRows, upsertRows } from '../bulk';
 import type { Db } from '../database';
+import { recordKinds, type RecordKind } from '../recordKinds';
 import { versions } from '../schema/sync';
 
 /** What sync knows of one record. */
-export type Entry = Omit<typeof versions.$inferSelect, 'precedes'>;
+export type Entry = Omit<typeof versions.$inferSelect, 'turn' | 'precedes'>;
 
 export type QueuedEntry = Entry & { turn: number };
 
-const entryColumns = omit(getTableColumns(versions), ['precedes']);
+const entryColumns = omit(getTableColumns(versions), ['turn', 'precedes']);
 
 // Literals, since a bound value cannot select a partial index.
 const isUnsent = sql`versions.unsent = 1`;
@@ -38,10 +39,11 @@ export async function getVersions(
   kind: string,
   ids: readonly string[],
 ): Promise<Map<string, Entry>> {
-  const rows = await db
-    .select(entryColumns)
-    .from(versions)
-    .where(and(eq(versions.kind, kind), isAnyOf(versions.id, ids)));
+  const rows = await selectRows(
+    db,
+    entryColumns,
+    sql`versions where kind = ${kind} and ${isAnyOf(versions.id, ids)}`,
+  );
   return new Map(rows.map(row => [row.id, row]));
 }
 
@@ -61,6 +63,20 @@ export const setVersions = (
       purged: false,
     })),
   );
+
+/** Queues the rows' current versions. The records are known already. */
+export async function queueRows(
+  db: Db,
+  kind: RecordKind,
+  ids: readonly string[],
+): Promise<void> {
+  const { table } = recordKinds[kind];
+  await db.run(sql`
+    update versions set unsent = 1, (updatedAt, writerId, deletedAt, deletedWith) = (
+      select updatedAt, writerId, deletedAt, ${'deletedWith' in table ? table.deletedWith : null}
+      from ${table} where ${table.id} = versions.id)
+    where kind = ${kind} and ${isAnyOf(versions.id, ids)}`);
+}
 
 export const setEntries = (db: Db, entries: readonly Entry[]): Promise<void> =>
   upsertRows(db, versions, entries);
@@ -92,18 +108,16 @@ export const listSendable = (
   afterTurn: number,
   limit: number,
 ): Promise<QueuedEntry[]> =>
-  db
-    .select({ ...entryColumns, turn: sql<number>`rowid` })
-    .from(versions)
+  selectRows(
+    db,
+    { ...entryColumns, turn: versions.turn },
     // The plus signs keep SQLite from searching the whole queue for each record.
-    .where(
-      sql`${isUnsent} and rowid > ${afterTurn}
-        and not exists (select 1 from versions copy where copy.precedes = versions.id and +copy.unsent)
-        and not exists (select 1 from versions parent
-          where parent.id = nullif(versions.deletedWith, versions.id) and +parent.unsent)`,
-    )
-    .orderBy(sql`rowid`)
-    .limit(limit);
+    sql`versions where ${isUnsent} and turn > ${afterTurn}
+      and not exists (select 1 from versions copy where copy.precedes = versions.id and +copy.unsent)
+      and not exists (select 1 from versions parent
+        where parent.id = nullif(versions.deletedWith, versions.id) and +parent.unsent)
+      order by turn limit ${limit}`,
+  );
 
 /** Takes each entry's new tag. One leaves the queue only if it is still what was sent. */
 export async function markSent(db: Db, sent: readonly Entry[]): Promise<void> {
@@ -142,7 +156,7 @@ export const listExpired = (
       and(
         isUnpurgedDeletion,
         lte(versions.deletedAt, upTo),
-        sql`not exists (select 1 from unchecked where unchecked.id = versions.deletedWith)`,
+        sql`ifnull(deletedWith, '') not in (select id from unchecked)`,
       ),
     )
     .limit(limit);

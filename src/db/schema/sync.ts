@@ -2,9 +2,9 @@ import { sql } from 'drizzle-orm';
 import {
   index,
   integer,
-  primaryKey,
   sqliteTable,
   text,
+  uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 import { stampColumns } from './columns';
 
@@ -12,6 +12,8 @@ import { stampColumns } from './columns';
 export const versions = sqliteTable(
   'versions',
   {
+    /** Its place in the queue. Parents are made before their contents, so they go first. */
+    turn: integer().primaryKey(),
     kind: text().notNull(),
     id: text().notNull(),
     ...stampColumns,
@@ -28,7 +30,7 @@ export const versions = sqliteTable(
     extra: text({ mode: 'json' }).$type<Record<string, unknown>>(),
   },
   t => [
-    primaryKey({ columns: [t.id, t.kind] }),
+    uniqueIndex('versions_by_record').on(t.id, t.kind),
     index('versions_unsent')
       .on(t.unsent)
       .where(sql`unsent = 1`),
@@ -56,4 +58,7 @@ export const setAside = sqliteTable('set_aside', {
 });
 
 /** Records whose contents or position must be checked once a pull is complete. */
-export const unchecked = sqliteTable('unchecked', { id: text().primaryKey() });
+export const unchecked = sqliteTable('unchecked', {
+  entry: integer().primaryKey(),
+  id: text().notNull(),
+});

@@ -95,7 +95,10 @@ export class Outbox {
   ) {}
 
   /** Rejects when the store can take no more for now. A refused record holds up no other. */
-  async send(storeId: string, onProgress: () => void): Promise<Tally> {
+  async send(
+    storeId: string,
+    onSaved: (count: number) => void,
+  ): Promise<Tally> {
     const tally = { saved: 0, resolved: 0, refused: 0 };
     const progress = (): number => tally.saved + tally.resolved;
     // A later pass takes what had to wait for another record, or met a conflict.
@@ -110,8 +113,9 @@ export class Outbox {
       while (turn !== undefined) {
         const page = await this.readPage(turn);
         for (const batch of batchesOf(page)) {
+          const savedBefore = tally.saved;
           await this.sendBatch(batch, storeId, tally);
-          onProgress();
+          onSaved(tally.saved - savedBefore);
         }
         turn = page.entries[MOST_RECORDS - 1]?.turn;
       }

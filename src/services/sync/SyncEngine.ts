@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import type { RecordStore } from '../../db/recordStore';
 import {
   getBinding,
@@ -18,10 +19,13 @@ import { Inbox } from './Inbox';
 import { settleOrphans } from './orphans';
 import { Outbox } from './Outbox';
 
+/** About 1,500 todos. The screens wait while they are stored. */
+const CHARACTERS_AT_ONCE = 500_000;
+
 /** One cycle of sync. The caller makes sure that two never overlap. */
 export class SyncEngine {
-  /** Fires each time a call to the store has worked. */
-  readonly progress = new Emitter<keyof SyncStore>();
+  /** Fires each time a call to the store has worked, with how many records it saved there. */
+  readonly progress = new Emitter<number>();
   private readonly store: SyncStore;
   private readonly inbox: Inbox;
   private readonly outbox: Outbox;
@@ -54,8 +58,9 @@ export class SyncEngine {
       await purgeExpired(this.records);
     }
 
-    const { saved, resolved, refused } = await this.outbox.send(storeId, () =>
-      this.progress.emit('push'),
+    const { saved, resolved, refused } = await this.outbox.send(
+      storeId,
+      count => this.progress.emit(count),
     );
     if (refused > 0) {
       throw new SyncStoreError('rejected');
@@ -79,33 +84,52 @@ export class SyncEngine {
   /** Returns the store's id. */
   private async pull(): Promise<string> {
     const bound = await this.records.read(getBinding);
+    const boundId = bound?.storeId ?? null;
     let since = bound?.cursor ?? null;
-    let page = await this.store
-      .pull(since, bound?.storeId ?? null)
-      .catch(error => {
-        if (!isFailure(error, 'cursorExpired')) {
-          throw error;
-        }
-        return this.store.pull(null, bound?.storeId ?? null);
-      });
+    let pages = await this.fetchPages(since, boundId).catch(error => {
+      if (!isFailure(error, 'cursorExpired')) {
+        throw error;
+      }
+      return this.fetchPages(null, boundId);
+    });
     for (;;) {
-      const { storeId, cursor, more } = page;
-      // The next page travels while this one is stored. Its failure is met below.
-      const next: Promise<PullPage> | null = more
-        ? this.store.pull(cursor, storeId)
-        : null;
+      const { storeId, records, cursor, more } = pages;
+      // The next pages travel while these are stored. Their failure is met below.
+      const next = more ? this.fetchPages(cursor, storeId) : null;
       next?.catch(() => undefined);
       if (cursor !== since) {
-        await this.inbox.receive(page.records, db =>
+        await this.inbox.receive(records, db =>
           updateBinding(db, { storeId, cursor }),
         );
       }
-      this.progress.emit('pull');
+      this.progress.emit(0);
       if (!next) {
         return storeId;
       }
       since = cursor;
-      page = await next;
+      pages = await next;
     }
+  }
+
+  /** Several pages as one, since a commit and the screens' reading cost more than a page does. */
+  private async fetchPages(
+    since: string | null,
+    storeId: string | null,
+  ): Promise<PullPage> {
+    let pages = await this.store.pull(since, storeId);
+    while (
+      pages.more &&
+      sumBy(pages.records, ({ payload }) => payload.length) < CHARACTERS_AT_ONCE
+    ) {
+      // What has arrived is kept. A failure that lasts meets the next call.
+      const next = await this.store
+        .pull(pages.cursor, pages.storeId)
+        .catch(() => null);
+      if (!next) {
+        break;
+      }
+      pages = { ...next, records: [...pages.records, ...next.records] };
+    }
+    return pages;
   }
 }

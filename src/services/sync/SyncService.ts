@@ -9,11 +9,7 @@ import { MINUTE_MS } from '../../domain/days';
 import { Watched } from '../../domain/emitter';
 import { createQueue } from '../../domain/queue';
 import type { Ports } from '../../ports/Ports';
-import {
-  SyncStoreError,
-  type PauseReason,
-  type SyncStore,
-} from '../../ports/SyncStore';
+import { SyncStoreError, type PauseReason } from '../../ports/SyncStore';
 import type { Instant } from '../../types/fields';
 import type { Unsubscribe } from '../../types/subscription';
 import type { SyncEngine } from './SyncEngine';
@@ -78,7 +74,7 @@ export class SyncService {
       this.records.onChange(({ unsent }) => unsent && this.syncSoon()),
       this.ports.onSyncHint(() => this.syncNow()),
       this.ports.clock.onJump(() => this.syncSoon()),
-      this.engine.progress.subscribe(call => this.showProgress(call)),
+      this.engine.progress.subscribe(saved => this.showProgress(saved)),
     ];
     return () => {
       this.isStarted = false;
@@ -115,7 +111,7 @@ export class SyncService {
 
   private async runCycle(): Promise<void> {
     clearTimeout(this.cycleTimer);
-    this.show({ isSyncing: true });
+    await this.showCounts({ isSyncing: true });
     let problem: SyncProblem | null = null;
     let delayMs: number;
     try {
@@ -139,17 +135,17 @@ export class SyncService {
     }
   }
 
-  private showProgress(call: keyof SyncStore): void {
-    const { problem } = this.state.get();
-    // These two can recur at any point, so only a whole cycle clears them.
+  private showProgress(saved: number): void {
+    const { problem, waiting } = this.state.get();
+    // The first two can recur at any point, so only a whole cycle clears them.
     const lasts =
       problem === 'refused' ||
       problem === 'storage' ||
-      (problem === 'full' && call === 'pull');
-    this.show({ problem: lasts ? problem : null });
-    if (call === 'push') {
-      this.showCounts();
-    }
+      (problem === 'full' && saved === 0);
+    this.show({
+      problem: lasts ? problem : null,
+      waiting: Math.max(0, waiting - saved),
+    });
   }
 
   private async showCounts(changes?: Partial<SyncStatus>): Promise<void> {

@@ -83,8 +83,7 @@ async function mergeRows<K extends RecordKind>(
     );
   }
 
-  await writer.put(kind, winners, 'remote');
-  await setEntries(writer.db, compact(meetings.map(entryAfter)));
+  await writer.putMerged(kind, winners, compact(meetings.map(entryAfter)));
   await writer.keepLosers(kind, contests);
   await addUnchecked(writer.db, uniq(compact(relatives)));
 }

@@ -1,5 +1,6 @@
 import type { RecordStore } from '../../db/recordStore';
 import {
+  clearUnchecked,
   hasUnchecked,
   takeUnchecked,
   type Unchecked,
@@ -12,7 +13,7 @@ import {
 } from '../trash/cascade';
 import { dropPositions, revivePositions } from '../trash/purge';
 
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 2000;
 
 const restoreContents = {
   project: restoreProjectContents,
@@ -67,4 +68,6 @@ export async function settleOrphans(records: RecordStore): Promise<void> {
       checked = await records.write(writer => checkBatch(writer, onlyKind));
     } while (checked === BATCH_SIZE);
   }
+  // The rest have not arrived, and are checked when they do.
+  await records.write(({ db }) => clearUnchecked(db));
 }

@@ -22,7 +22,7 @@ import {
 
 type Cascade = (writer: Writer, ids: string[]) => Promise<void>;
 
-const cascades: Partial<
+export const cascades: Partial<
   Record<DeletableKind, { remove?: Cascade; restore: Cascade }>
 > = {
   project: { remove: deleteProjectContents, restore: restoreProjectContents },

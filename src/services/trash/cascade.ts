@@ -1,8 +1,7 @@
 import { and, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { isAnyOf } from '../../db/bulk';
-import { recordKinds, type RecordOf } from '../../db/recordKinds';
 import { standsAlone } from '../../db/repositories/noteRepository';
-import { findRecords } from '../../db/repositories/recordRepository';
 import {
   notes,
   resources,
@@ -22,83 +21,43 @@ const childTables = {
 
 type ChildKind = keyof typeof childTables;
 
-/** Deletes the matching live records, marks each with its parent, and returns their ids. */
-async function deleteChildren<K extends ChildKind>(
+/** Deletes the live records of these parents, marks each with its parent, and returns their ids. */
+const deleteChildren = (
   writer: Writer,
-  kind: K,
-  where: SQL | undefined,
-  parentOf: (record: RecordOf<K>) => string | null,
-): Promise<string[]> {
-  const children = await findRecords(
-    writer.db,
-    kind,
-    and(where, isNull(recordKinds[kind].table.deletedAt)),
-  );
-  await writer.save(
-    kind,
-    children.map(child => ({
-      ...child,
-      deletedAt: writer.now,
-      deletedWith: parentOf(child),
-    })),
-  );
-  return children.map(child => child.id);
-}
-
-function findDeletedWith<K extends ChildKind>(
-  { db }: Writer,
-  kind: K,
+  kind: ChildKind,
+  parent: SQLiteColumn,
   parentIds: string[],
-): Promise<RecordOf<K>[]> {
+  onlyIf?: SQL,
+): Promise<string[]> =>
+  writer.revise(
+    kind,
+    and(
+      isAnyOf(parent, parentIds),
+      isNull(childTables[kind].deletedAt),
+      onlyIf,
+    ),
+    { deletedAt: writer.now, deletedWith: parent },
+  );
+
+function isDeletedWith(kind: ChildKind, parentIds: string[]): SQL | undefined {
   const table = childTables[kind];
-  return findRecords(
-    db,
-    kind,
-    and(isAnyOf(table.deletedWith, parentIds), isNotNull(table.deletedAt)),
-  );
+  return and(isAnyOf(table.deletedWith, parentIds), isNotNull(table.deletedAt));
 }
 
-async function restoreChildren<K extends ChildKind>(
+const restoreChildren = (
   writer: Writer,
-  kind: K,
+  kind: ChildKind,
   parentIds: string[],
-): Promise<string[]> {
-  const children = await findDeletedWith(writer, kind, parentIds);
-  await writer.save(
-    kind,
-    children.map(child => ({ ...child, ...LIVE })),
-  );
-  return children.map(child => child.id);
-}
-
-const deleteSteps = (writer: Writer, todoIds: string[]): Promise<string[]> =>
-  deleteChildren(
-    writer,
-    'step',
-    isAnyOf(steps.todoId, todoIds),
-    step => step.todoId,
-  );
-
-const projectOf = (child: { projectId: string | null }): string | null =>
-  child.projectId;
+): Promise<string[]> =>
+  writer.revise(kind, isDeletedWith(kind, parentIds), LIVE);
 
 /** Returns the ids of the todos. */
 async function deleteTodosAndResources(
   writer: Writer,
   projectIds: string[],
 ): Promise<string[]> {
-  await deleteChildren(
-    writer,
-    'resource',
-    isAnyOf(resources.projectId, projectIds),
-    projectOf,
-  );
-  return deleteChildren(
-    writer,
-    'todo',
-    isAnyOf(todos.projectId, projectIds),
-    projectOf,
-  );
+  await deleteChildren(writer, 'resource', resources.projectId, projectIds);
+  return deleteChildren(writer, 'todo', todos.projectId, projectIds);
 }
 
 /**
@@ -110,25 +69,19 @@ export async function deleteOrphans(
   kind: 'project' | 'todo',
   parentIds: string[],
 ): Promise<void> {
-  await deleteSteps(
-    writer,
+  const todoIds =
     kind === 'todo'
       ? parentIds
-      : await deleteTodosAndResources(writer, parentIds),
-  );
+      : await deleteTodosAndResources(writer, parentIds);
+  await deleteChildren(writer, 'step', steps.todoId, todoIds);
 }
 
 export async function deleteTodoContents(
   writer: Writer,
   todoIds: string[],
 ): Promise<void> {
-  await deleteSteps(writer, todoIds);
-  await deleteChildren(
-    writer,
-    'note',
-    isAnyOf(notes.todoId, todoIds),
-    note => note.todoId,
-  );
+  await deleteChildren(writer, 'step', steps.todoId, todoIds);
+  await deleteChildren(writer, 'note', notes.todoId, todoIds);
 }
 
 export async function restoreTodoContents(
@@ -150,40 +103,27 @@ export async function deleteProjectContents(
   await deleteChildren(
     writer,
     'note',
-    and(isAnyOf(notes.projectId, projectIds), standsAlone),
-    projectOf,
+    notes.projectId,
+    projectIds,
+    standsAlone,
   );
-
-  const linked = await findRecords(
-    writer.db,
+  await writer.revise(
     'session',
     and(isAnyOf(sessions.projectId, projectIds), isNull(sessions.deletedAt)),
-  );
-  await writer.save(
-    'session',
-    linked.map(session => ({
-      ...session,
-      projectId: null,
-      deletedProjectId: session.projectId,
-    })),
+    { projectId: null, deletedProjectId: sessions.projectId },
   );
 }
 
 async function relink(writer: Writer, where: SQL): Promise<void> {
   const hasLiveProject = sql`exists (
     select 1 from projects p where p.id = sessions.deletedProjectId and p.deletedAt is null)`;
-  const unlinked = await findRecords(
-    writer.db,
+  await writer.revise(
     'session',
     and(where, isNull(sessions.deletedAt), hasLiveProject),
-  );
-  await writer.save(
-    'session',
-    unlinked.map(session => ({
-      ...session,
-      projectId: session.deletedProjectId,
+    {
+      projectId: sessions.deletedProjectId,
       deletedProjectId: null,
-    })),
+    },
   );
 }
 
@@ -206,16 +146,14 @@ export const relinkSessions = (writer: Writer, ids: string[]): Promise<void> =>
   relink(writer, isAnyOf(sessions.id, ids));
 
 /** Deletes what the app made and no longer needs. Marked as deleted with itself, it stays out of Recently Deleted. */
-export async function withdraw<K extends ChildKind>(
+export async function withdraw(
   writer: Writer,
-  kind: K,
-  record: RecordOf<K>,
+  kind: 'todo' | 'note',
+  { id }: { id: string },
 ): Promise<void> {
-  await writer.save(kind, [
-    { ...record, deletedAt: writer.now, deletedWith: record.id },
-  ]);
+  await deleteChildren(writer, kind, childTables[kind].id, [id]);
   if (kind === 'todo') {
-    await deleteTodoContents(writer, [record.id]);
+    await deleteTodoContents(writer, [id]);
   }
 }
 
@@ -225,8 +163,8 @@ export async function withdrawFormerContents(
   todoId: string,
 ): Promise<void> {
   for (const kind of ['step', 'note'] as const) {
-    for (const child of await findDeletedWith(writer, kind, [todoId])) {
-      await withdraw(writer, kind, child);
-    }
+    await writer.revise(kind, isDeletedWith(kind, [todoId]), {
+      deletedWith: childTables[kind].id,
+    });
   }
 }
