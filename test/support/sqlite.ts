@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import type { SqlDriver } from '../../src/ports/SqlDriver';
 
 // Jest's own loader can't run sqlite-wasm's ES module; Node's can.
@@ -21,14 +22,24 @@ export function driverFor(
   db,
   beforeEach: (sql: string) => void = () => {},
 ): SqlDriver {
-  const query = async (sql, bind) => {
+  // Preparing a statement takes longer than running it, and the simulation runs millions.
+  const prepare = memoize((sql: string) => db.prepare(sql));
+  const query = async (sql, params) => {
     beforeEach(sql);
-    return db
-      .exec({ sql, bind, rowMode: 'array', returnValue: 'resultRows' })
-      .map(row => [...row]);
+    const statement = prepare(sql);
+    const rows = [];
+    try {
+      params.forEach((value, index) => statement.bind(index + 1, value));
+      while (statement.step()) {
+        rows.push(statement.get([]));
+      }
+      return rows;
+    } finally {
+      statement.reset(true);
+    }
   };
   return {
-    query: async (sql, params) => [...(await query(sql, params))],
+    query,
     run: async (sql, params) => {
       await query(sql, params);
     },

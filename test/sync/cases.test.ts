@@ -1,5 +1,8 @@
 import { sortBy } from 'es-toolkit/array';
 import { RECORD_KINDS } from '../../src/db/recordKinds';
+import { makeBackup } from '../../src/services/transfer/backup';
+import { restoreBackup } from '../../src/services/transfer/restore';
+import { open } from '../transfer/device';
 import { payloadIn, startDevice, startPair, syncAll } from './support/devices';
 
 let zone, phone, ipad;
@@ -103,6 +106,26 @@ test('Y6: what is typed during a push is sent again', async () => {
   expect(await phone.bodies()).toEqual(['one two']);
   expect(await ipad.bodies()).toEqual(['one two']);
 });
+
+test.each([0, 31])(
+  'X2: todos restored from a backup %i days after their deletion stay on both devices',
+  async days => {
+    const titles = ['A', 'B', 'C', 'D'];
+    const { projectId, todoIds } = await phone.addProject('Launch', titles);
+    const file = (await makeBackup(phone.app)).parts.join('');
+    for (const id of todoIds) {
+      await phone.app.trash.remove('todo', id);
+    }
+    [phone, ipad].forEach(device => device.clock.advance({ days }));
+    await syncAll(phone, ipad);
+    const { backup } = await open(phone, file, 'backup.json');
+    await restoreBackup(phone.app, backup);
+    await syncAll(phone, ipad);
+
+    expect(await phone.titles(projectId)).toEqual(titles);
+    expect(await ipad.titles(projectId)).toEqual(titles);
+  },
+);
 
 test('every kind of record reaches a new device, and the timer does not', async () => {
   const { app } = phone;

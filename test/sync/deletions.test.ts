@@ -245,6 +245,20 @@ describe('a repeat', () => {
     expect(await ipad.titles(projectId)).toEqual(['Edited', 'B', 'C', 'A']);
   });
 
+  test('ticked again without its note still syncs with an edit of that note', async () => {
+    await phone.app.todos.setDone(a, true);
+    await syncAll(phone, ipad);
+    const [next] = (await ipad.app.todos.list(projectId, 1)).items;
+    await phone.app.todos.setDone(a, false);
+    await phone.app.trash.remove('note', todoNoteId(a));
+    await phone.app.todos.setDone(a, true);
+    pass({ minutes: 1 });
+    await ipad.write('Edited', todoNoteId(next.id));
+    await syncAll(phone, ipad);
+
+    expect(await phone.bodies()).toEqual(['Edited']);
+  });
+
   test('ticked again does not regain a step that was removed in between', async () => {
     await phone.app.todos.setDone(a, true);
     await phone.app.todos.setDone(a, false);

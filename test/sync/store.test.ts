@@ -54,7 +54,7 @@ test('a version that lands between pull and push is merged, not overwritten', as
 test('a record that the store has forgotten is sent again without its tag', async () => {
   const id = await phone.write('one');
   await syncAll(phone);
-  zone.records.clear();
+  zone.forget(`note:${id}`);
   await phone.write('two', id);
   await syncAll(phone);
 

@@ -33,8 +33,12 @@ export class Connection implements SyncStore {
       });
   }
 
-  mend() {
+  reconnect() {
     this.failure = null;
+  }
+
+  mend() {
+    this.reconnect();
     this.aroundPush = (records, send) => send(records);
     this.aroundPull = send => send();
   }

@@ -36,12 +36,17 @@ export class MemoryZone implements SyncStore {
     this.cursorEra += 1;
   }
 
+  forget(key: string): void {
+    const record = this.records.get(key);
+    if (record) {
+      this.records.delete(key);
+      this.changes[Number(record.tag)] = undefined;
+    }
+  }
+
   /** Stores a record under the tag that it already has. */
   load(record: SavedRecord): void {
-    const replaced = this.records.get(record.key);
-    if (replaced) {
-      this.changes[Number(replaced.tag)] = undefined;
-    }
+    this.forget(record.key);
     this.records.set(record.key, record);
     this.changes[Number(record.tag)] = record;
   }
