@@ -28,7 +28,8 @@ export const WEB_LINK = /^https?:\/\/[^\s/?#]+\S*$/i;
 /** Each input's rules, shared by its form, the database and sync. */
 export const fields = {
   id: z.string().min(1),
-  instant: z.int(),
+  // Within the years that a day can be written in.
+  instant: z.int().min(Date.UTC(100, 0)).max(Date.UTC(9999, 0)),
   day: z.iso.date('Choose a date.'),
   color: z.string().regex(/^#[0-9a-f]{6}$/i),
   projectName: required(LIMITS.projectName, 'Enter a name.'),
