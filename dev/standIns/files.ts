@@ -24,7 +24,14 @@ export const files: Files = {
     }),
 
   async share({ name, mimeType, parts }) {
-    const href = URL.createObjectURL(new File(parts, name, { type: mimeType }));
+    // Part by part, as the phone writes them, so that no one task is long.
+    const encoded: ArrayBuffer[] = [];
+    for (const part of parts) {
+      encoded.push(await new Blob([part]).arrayBuffer());
+    }
+    const href = URL.createObjectURL(
+      new File(encoded, name, { type: mimeType }),
+    );
     Object.assign(document.createElement('a'), {
       href,
       download: name,

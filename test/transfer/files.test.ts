@@ -158,6 +158,12 @@ test.each([
     () => `TYPE,CONTENT\n${'task,a\n'.repeat(500_001)}`,
     /over 500,000/,
   ],
+  [
+    'one endless line',
+    'a.md',
+    () => 'a'.repeat(5_000_002),
+    /5 million characters/,
+  ],
   ['too many lines', 'a.md', () => '- [ ] a\n'.repeat(500_001), /over 500,000/],
   [
     'too many records',

@@ -36,7 +36,7 @@ test('a project is a folder and a list, and the status decides what is done', ()
     { Title: 'Reopened', 'Completed Time': '2027-01-02T10:00:00+0000' },
     { Title: 'Done', Status: 1, 'Completed Time': '2027-01-02 10:00:00' },
     { Title: 'Archived', Status: 2, 'Folder Name': 'Old' },
-    { Title: 'Given up', Status: -1, 'List Name': 'Ideas' },
+    { Title: 'Given up', Status: '−1', 'List Name': 'Ideas' },
   ]);
   const { projects, warnings } = read(file);
   expect(projects.map(project => project.name)).toEqual([

@@ -39,7 +39,7 @@ test('a project comes with its steps, dates, descriptions and comments', () => {
   expect(warnings).toEqual([
     'Sections are left out, though their tasks are kept: “Spring”.',
     'The file doesn’t say when it was made, so these dates count from 7 January 2027: “every monday”.',
-    'Priorities are left out: “Water”.',
+    'Added without their priorities: “Water”.',
   ]);
   expect(JSON.stringify(projects)).not.toContain('4711');
 });

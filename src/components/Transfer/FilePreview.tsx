@@ -51,7 +51,7 @@ function Changes({ added, updated, kept }: ExaminedFile): ReactElement {
               accessible
               role="group"
               aria-label={`${figure} ${noun}`}
-              style={styles.count}
+              style={[styles.count, counts.length === 4 && styles.half]}
             >
               <Text variant="figure">{figure}</Text>
               <Text variant="detail" tone="muted">
@@ -108,6 +108,7 @@ export function FilePreview({ file }: { file: ExaminedFile }): ReactElement {
 const styles = StyleSheet.create({
   part: { gap: SPACE.sm },
   counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 0 },
-  count: { minWidth: '33%', paddingRight: SPACE.xs },
+  count: { minWidth: '33%', paddingRight: SPACE.lg },
+  half: { minWidth: '50%' },
   warning: { flexDirection: 'row', gap: SPACE.sm },
 });

@@ -40,7 +40,7 @@ const WORDING = {
       {
         glyph: FileCheck,
         title: 'Markdown or text',
-        detail: 'A checklist, or a plain list with a todo on each line',
+        detail: 'A checklist, or a todo on each line',
       },
     ],
   },

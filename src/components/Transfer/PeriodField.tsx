@@ -1,16 +1,18 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS } from '../../constants/tokens';
 import { addDays, formatDay } from '../../domain/days';
 import { monthOf, weekOf, type Period } from '../../domain/export/periods';
 import { useSetting, useToday } from '../../hooks/useStore';
-import { ChipGroup } from '../Chip';
+import { Card } from '../Card';
 import { DateInput } from '../Form/DateInput';
 import { Field, FieldError } from '../Form/Field';
 import { IconButton } from '../IconButton';
 import { layout } from '../layout';
 import { LiveText } from '../LiveText';
+import { Segments } from '../Segments';
 
 const KINDS = [
   { value: 'thisWeek', label: 'This week' },
@@ -56,7 +58,7 @@ function DayRange({
 }: PeriodProps): ReactElement {
   return (
     <>
-      <View style={layout.wrap}>
+      <View style={[layout.stack, layout.wrap]}>
         <Field label="From">
           <DateInput
             label="From"
@@ -95,15 +97,21 @@ export function PeriodField(props: PeriodProps): ReactElement {
     props.onChange(periods[chosen]);
   };
   return (
-    <Field label="Period">
-      <ChipGroup
-        label="Period"
-        options={KINDS}
-        value={kind}
-        onChange={choose}
-      />
+    <View style={layout.stack}>
+      <Card inset flush style={styles.frame}>
+        <Segments
+          label="Period"
+          options={KINDS}
+          value={kind}
+          onChange={choose}
+        />
+      </Card>
       {kind === 'month' && <MonthStepper {...props} />}
       {kind === 'range' && <DayRange {...props} />}
-    </Field>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: RADIUS.card, overflow: 'hidden' },
+});

@@ -26,11 +26,12 @@ export function offerUndo(
     description: `${added} from ${source}`,
     async undo() {
       lastImport.set(null);
-      showToast('Undoing the import…');
+      // Shown again after each batch, so that it lasts as long as the work.
+      const showBusy = (): void => showToast('Undoing the import…');
       try {
         const { undoImport } =
           await import('../../services/transfer/importing');
-        const { keptChanges } = await undoImport(services, receipt);
+        const { keptChanges } = await undoImport(services, receipt, showBusy);
         showToast(
           keptChanges
             ? 'Import undone. What you changed since is kept.'

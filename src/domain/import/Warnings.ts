@@ -8,7 +8,9 @@ export const SHIFTED_ROWS =
   'A stray comma or quotation mark has shifted these rows, so their other text is in the note';
 
 function quote(text: string): string {
-  const line = firstLine(text).slice(0, EXAMPLE_LENGTH * 3);
+  const line = firstLine(text)
+    .slice(0, EXAMPLE_LENGTH * 3)
+    .replace(/\s+/g, ' ');
   const [start, ...rest] = splitText(line, EXAMPLE_LENGTH);
   return `“${start.trim()}${rest.length > 0 ? '…' : ''}”`;
 }
@@ -30,7 +32,7 @@ export class Warnings {
   lacks(title: string, uses: Record<string, unknown>): void {
     for (const [feature, isUsed] of Object.entries(uses)) {
       if (isUsed) {
-        this.add(`${feature} are left out`, title);
+        this.add(`Added without their ${feature}`, title);
       }
     }
   }
@@ -39,7 +41,7 @@ export class Warnings {
     return [...this.cases].map(([cause, examples]) => {
       const shown = examples.slice(0, MOST_EXAMPLES).map(quote).join(', ');
       const more = examples.length - MOST_EXAMPLES;
-      return `${cause}${shown && `: ${shown}`}${more > 0 ? ` and ${more} more` : ''}.`;
+      return `${cause}${shown && `: ${shown}`}${more > 0 ? ` and ${more.toLocaleString('en')} more` : ''}.`;
     });
   }
 }

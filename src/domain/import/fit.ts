@@ -176,9 +176,11 @@ function fitProject(
 export function fit(source: Source, warnings: Warnings): Imported {
   const tasks = source.projects.flatMap(project => project.tasks);
   for (const task of tasks) {
-    warnings.lacks(task.title, {
-      'Abandoned and cancelled tasks': task.state === 'abandoned',
-    });
+    if (task.state === 'abandoned') {
+      warnings.add('Abandoned and cancelled tasks are left out', task.title);
+    } else if (task.title.trim() === '') {
+      warnings.add('Tasks with no title are named “Untitled”');
+    }
   }
   const tree = new TaskTree(tasks);
   const keyOf = keysUnder([]);

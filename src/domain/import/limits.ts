@@ -5,6 +5,7 @@ export const MOST_RECORDS = 500_000;
 
 /** Cells, values and line ends. Real files reach another limit first; this one bounds a parser's memory. */
 const MOST_PIECES = 40 * MOST_RECORDS;
+const LONGEST_ROW = 5_000_000;
 const MOST_JSON_DEPTH = 200;
 
 export function refuseTooLarge(bytes: number, what = 'This file'): void {
@@ -23,6 +24,14 @@ export function refuseTooMany(records: number, pieces = 0): void {
 
 export const tooDeep = (): UserError =>
   new UserError('This file is nested too deeply for Furrow to read.');
+
+function refuseLongRow(length: number): void {
+  if (length > LONGEST_ROW) {
+    throw new UserError(
+      'One row or line of this file is over 5 million characters long, the most that Furrow reads.',
+    );
+  }
+}
 
 const TAB = 0x09;
 const LF = 0x0a;
@@ -46,21 +55,24 @@ const isFiller = (code: number): boolean =>
 export function measureRows(text: string, isTable: boolean): number {
   let rows = 0;
   let pieces = 0;
+  let rowStart = 0;
   let isBlank = true;
   let isQuoted = false;
   for (let at = 0; at < text.length; at++) {
     const code = text.charCodeAt(at);
+    refuseLongRow(at - rowStart);
     if (!isFiller(code)) {
       rows += isBlank ? 1 : 0;
       isBlank = false;
     } else if (code === LF || code === CR) {
       isBlank ||= !isQuoted;
+      rowStart = isQuoted ? rowStart : at;
       pieces += 4;
       refuseTooMany(rows, pieces);
     } else if (isTable && code === QUOTE) {
-      // The parser keeps an error for each quote that closes inside a cell.
-      pieces += isQuoted && !isFiller(text.charCodeAt(at + 1)) ? 20 : 0;
       isQuoted = !isQuoted && (at === 0 || isFiller(text.charCodeAt(at - 1)));
+      // The parser keeps an error for each quote in the middle of a cell.
+      pieces += !isQuoted && !isFiller(text.charCodeAt(at + 1)) ? 200 : 0;
     } else if (isTable && (code === TAB || code > SPACE)) {
       pieces += 1;
     }

@@ -7,7 +7,7 @@ const DEEP_LINE = /^(?:[ \t>]|[-*+][ \t]|\d{1,9}[.)][ \t]){400}[ \t]*\S/m;
 const readingBudget = (length: number): number => 10_000_000 + 8 * length;
 
 const FRONT_MATTER = /^--- *\n(?=[\w-]+ ?:)[^]*?\n(?:---|\.\.\.) *(?:\n|$)/;
-const FENCE = /^[ >]*(`{3,}|~{3,})[^`\n]*\n[^]*?(?:^[ >]*\1|$(?![^]))/;
+const FENCE = /^[ >]*(`{3,}|~{3,})(?!~)[^`\n]*\n[^]*?(?:^[ >]*\1|$(?![^]))/;
 const OBSIDIAN_COMMENT = /^%%[^]*?%%/;
 /** A checkbox after no space, no marker, or a marker that a word processor has replaced. */
 const TYPED_CHECKBOX = /^([ \t>]*)(?:[–—•◦][ \t]?|[-*+]?)(?=\[[ xX]?\] )/;

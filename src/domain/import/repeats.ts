@@ -14,7 +14,7 @@ export const UNIT_OF_ADVERB = new Map([
   ['yearly', 'year'],
 ]);
 const RHYTHM = /^(?:(\d+|other) )?(day|week|month|year)s?(?: on (.+))?$/;
-const DAY_OF_MONTH = /^(?:the )?(\d\d?)(?:st|nd|rd|th)?$/;
+const DAY_OF_MONTH = /^(?:the )?(3[01]|[12]\d|[1-9])(?:st|nd|rd|th)?$/;
 export const AT_A_TIME =
   / (at |@ ?)?\d\d?(:\d\d( ?[ap]m)?| ?[ap]m)$| at \d\d?$/i;
 

@@ -84,11 +84,11 @@ function taskFrom(
     task.notes.push(`Deadline: ${deadline}`);
   }
   context.warnings.lacks(raw.title, {
-    'Times of day': time,
-    'Time estimates': raw.timeEstimate,
-    Priorities: raw.priority,
-    Tags: raw.tagIds.some(tag => tag !== TODAY_TAG),
-    Reminders: raw.remindAt,
+    'times of day': time,
+    'time estimates': raw.timeEstimate,
+    priorities: raw.priority,
+    tags: raw.tagIds.some(tag => tag !== TODAY_TAG),
+    reminders: raw.remindAt,
   });
   return task;
 }

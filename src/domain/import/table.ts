@@ -47,7 +47,12 @@ export const possibleHeaders = (text: string): Header[] =>
 
 /** NaN unless the cell is a number, as a person or a spreadsheet writes one. Empty is zero. */
 export const numberIn = (cell: string): number =>
-  Number(cell.normalize('NFKC').replace('−', '-').replace(',', '.'));
+  Number(
+    cell
+      .normalize('NFKC')
+      .replace(/^(?:−(.+)|(.+)-|\((.+)\))$/, '-$1$2$3')
+      .replace(',', '.'),
+  );
 
 const lineEnd = (text: string, from: number): number =>
   text.indexOf('\n', from) + 1 || text.length;

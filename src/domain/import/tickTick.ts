@@ -1,8 +1,8 @@
-import { countBy, maxBy } from 'es-toolkit/array';
 import type { Day } from '../../types/fields';
 import { addDays, dayAt, startOfDay } from '../days';
 import { accountFor, calendarOf, dateOf, remembering } from './dates';
 import { keyword } from './fileText';
+import { refuseTooMany } from './limits';
 import { repeatInRule } from './repeats';
 import {
   emptyProject,
@@ -20,6 +20,8 @@ const STATES: Record<number, SourceTask['state']> = {
   1: 'done',
   2: 'done',
 };
+/** About as many as there are. Looking one up is slow, and a damaged column has thousands. */
+const MOST_ZONES = 600;
 const CHECKLIST_ITEM = /^ *([▫▪])\ufe0f?(.*)\n?/gm;
 
 const isSet = (cell: string): boolean =>
@@ -92,10 +94,10 @@ function schedule(
     }
   }
   context.warnings.lacks(task.title, {
-    'Times of day': end && !isAllDay,
-    Priorities: numberIn(row.get('priority')) !== 0,
-    Tags: row.get('tags'),
-    Reminders: row.get('reminder'),
+    'times of day': end && !isAllDay,
+    priorities: numberIn(row.get('priority')) !== 0,
+    tags: row.get('tags'),
+    reminders: row.get('reminder'),
   });
 }
 
@@ -104,15 +106,19 @@ function calendarsFor(
   rows: Row[],
   { zone }: ReadContext,
 ): (row: Row) => (at: number) => Day {
-  const calendar = remembering(name => (name ? calendarOf(name) : null));
-  const names = rows.map(row => row.get('timezone')).filter(calendar);
-  const [commonest = ''] =
-    maxBy(Object.entries(countBy(names, name => name)), ([, count]) => count) ??
-    [];
+  const uses = new Map<string, number>();
+  for (const name of rows.map(row => row.get('timezone')).filter(Boolean)) {
+    uses.set(name, (uses.get(name) ?? 0) + 1);
+  }
+  const calendars = new Map(
+    [...uses]
+      .sort(([, a], [, b]) => b - a)
+      .slice(0, MOST_ZONES)
+      .map(([name]) => [name, calendarOf(name)]),
+  );
+  const commonest = [...calendars.values()].find(Boolean);
   return row =>
-    calendar(row.get('timezone')) ??
-    calendar(commonest) ??
-    (at => dayAt(at, zone));
+    calendars.get(row.get('timezone')) ?? commonest ?? (at => dayAt(at, zone));
 }
 
 export function readTickTick(
@@ -149,6 +155,7 @@ export function readTickTick(
   );
   const byId = new Map<string, SourceTask>();
   const parentIds = new Map<SourceTask, string>();
+  let taskCount = 0;
   const sections = new Set<string>();
   for (const { row, project } of entries) {
     const title = row.get('title');
@@ -159,12 +166,14 @@ export function readTickTick(
     } else if (keyword(row.get('kind')) === 'note') {
       project.notes.push({ title, body: row.get('content') });
       warnings.lacks(title, {
-        'Dates on notes': row.get('duedate'),
-        Tags: row.get('tags'),
+        dates: row.get('duedate'),
+        tags: row.get('tags'),
       });
     } else {
       const tasks = tasksIn(row, context);
       const [task] = tasks;
+      taskCount += tasks.length;
+      refuseTooMany(taskCount);
       if (task.state !== 'abandoned') {
         schedule(task, row, calendarFor(row), context);
       }

@@ -113,7 +113,7 @@ function createScheduler(context: ReadContext): Scheduler {
       task.notes.push(`Planned: ${date.day}`);
     }
     warnings.lacks(task.title, {
-      'Times of day': repeat ? AT_A_TIME.test(row.get('date')) : date?.at,
+      'times of day': repeat ? AT_A_TIME.test(row.get('date')) : date?.at,
     });
   };
 }
@@ -201,12 +201,12 @@ function readProject(
     } else if (kind === 'task' && above) {
       schedule(above, row);
       warnings.lacks(content, {
-        Priorities: ![0, LOWEST_PRIORITY].includes(
+        priorities: ![0, LOWEST_PRIORITY].includes(
           numberIn(row.get('priority')),
         ),
-        Durations: row.get('duration'),
-        Assignees: row.get('responsible'),
-        'Indents that aren’t numbers': Number.isNaN(indent),
+        durations: row.get('duration'),
+        assignees: row.get('responsible'),
+        'indents, which aren’t numbers': Number.isNaN(indent),
       });
     }
   });
