@@ -1,6 +1,8 @@
 module.exports = {
   testEnvironment: 'node',
   testTimeout: 60000,
+  // Globals are slow to reach inside Jest's sandbox, and the simulations reach these most.
+  sandboxInjectedGlobals: ['Object', 'Array', 'JSON', 'Math'],
   roots: ['<rootDir>/test'],
   setupFiles: ['<rootDir>/test/support/setup.ts'],
   testMatch: ['**/*.test.ts'],

@@ -11,7 +11,7 @@ export async function openDatabase(): Promise<SqlDriver> {
   const db = open({ name: 'furrow.db' });
   try {
     for (const pragma of PRAGMAS) {
-      await db.execute(`pragma ${pragma}`);
+      await db.execute(`pragma ${pragma}`, []);
     }
   } catch (error) {
     db.close();

@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit/function';
 import assert from 'node:assert/strict';
 import { statSync } from 'node:fs';
 import { join, relative } from 'node:path';
@@ -12,20 +13,28 @@ const HERMESC = join(
 
 const megabytes = (path: string): number => statSync(path).size / 1e6;
 
-export function checkBundle(): string {
+const releaseBundle = once((): string => {
   const script = join(outputFolder('bundle'), 'main.js');
-  const [map, bytecode] = [`${script}.map`, `${script}.hbc`];
   reactNative('bundle', {
     platform: 'ios',
     dev: 'false',
     minify: 'true',
     'entry-file': 'index.js',
     'bundle-output': script,
-    'sourcemap-output': map,
+    'sourcemap-output': `${script}.map`,
   });
+  return script;
+});
+
+export const checkLaunch = (): string =>
+  run('node_modules/.bin/tsx', ['test/launch/run.ts', releaseBundle()]).trim();
+
+export function checkBundle(): string {
+  const script = releaseBundle();
+  const bytecode = `${script}.hbc`;
   run(HERMESC, ['-emit-binary', '-O', '-w', '-out', bytecode, script]);
 
-  const { sources }: { sources: string[] } = JSON.parse(read(map));
+  const { sources }: { sources: string[] } = JSON.parse(read(`${script}.map`));
   assert.deepEqual(
     sources
       .map(source => relative('.', source))

@@ -1,4 +1,4 @@
-import { checkBundle } from './bundle';
+import { checkBundle, checkLaunch } from './bundle';
 import { checkModules } from './modules';
 import { checkPlists } from './plists';
 import { checkProject } from './project';
@@ -11,6 +11,7 @@ const CHECKS: Record<string, () => string | Promise<string>> = {
   swift: checkSwift,
   modules: checkModules,
   bundle: checkBundle,
+  launch: checkLaunch,
 };
 
 async function main(names: string[]): Promise<void> {
