@@ -1,3 +1,5 @@
+/* eslint-env es2020 */
+
 /**
  * Stands in for all that is native below the iOS bundle. It is a plain script,
  * evaluated in the bundle's own realm. Views are plain objects with no layout,
