@@ -1,15 +1,28 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { fold } from '../../domain/text';
 import { isAnyOf, upsertRows } from '../bulk';
 import type { Db } from '../database';
 import { recordKinds, type RecordKind, type RecordOf } from '../recordKinds';
 import { projectActivity, searchEntries } from '../schema/derived';
 
+const DEFAULT_AUTOMERGE = 4;
+
+async function dropEntries(db: Db, ids: readonly string[]): Promise<void> {
+  await db.delete(searchEntries).where(isAnyOf(searchEntries.id, ids));
+}
+
+/** FTS5 merges some of its index for each row deleted. That is left to later writes, which spread it out. */
 export async function dropFromSearch(
   db: Db,
   ids: readonly string[],
 ): Promise<void> {
-  await db.delete(searchEntries).where(isAnyOf(searchEntries.id, ids));
+  const automerge = (segments: number): SQL =>
+    sql.raw(
+      `insert into search_index (search_index, rank) values ('automerge', ${segments})`,
+    );
+  await db.run(automerge(0));
+  await dropEntries(db, ids);
+  await db.run(automerge(DEFAULT_AUTOMERGE));
 }
 
 export async function indexForSearch<K extends RecordKind>(
@@ -27,7 +40,7 @@ export async function indexForSearch<K extends RecordKind>(
       const { title, body = '' } = searchText(record);
       return { kind, id: record.id, title: fold(title), body: fold(body) };
     });
-  await dropFromSearch(
+  await dropEntries(
     db,
     records.map(record => record.id),
   );
