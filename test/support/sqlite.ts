@@ -10,11 +10,22 @@ const loading = nodeRequire('@sqlite.org/sqlite-wasm').default({
   printErr() {},
 });
 
+/** sqlite-wasm calls only a Function of its own realm, and Jest has another. */
+const forSqlite = callback =>
+  Object.setPrototypeOf(callback, Object.getPrototypeOf(nodeRequire));
+
 /** Real SQLite in memory. It outlives the drivers made for it, as a file would. */
 export async function createSqlite() {
   const sqlite = await loading;
   sqlite.config.warn = () => {};
-  return new sqlite.oo1.DB(':memory:');
+  const db = new sqlite.oo1.DB(':memory:');
+  // Preparing a statement takes longer than running it, and the simulation runs millions.
+  const cache = new Map();
+  db.prepareOnce = memoize((sql: string) => db.prepare(sql), { cache });
+  db.onclose = {
+    before: forSqlite(() => cache.forEach(statement => statement.finalize())),
+  };
+  return db;
 }
 
 /** `beforeEach` may throw, to stand for a failed write or a kill. */
@@ -22,11 +33,9 @@ export function driverFor(
   db,
   beforeEach: (sql: string) => void = () => {},
 ): SqlDriver {
-  // Preparing a statement takes longer than running it, and the simulation runs millions.
-  const prepare = memoize((sql: string) => db.prepare(sql));
   const query = async (sql, params) => {
     beforeEach(sql);
-    const statement = prepare(sql);
+    const statement = db.prepareOnce(sql);
     const rows = [];
     try {
       params.forEach((value, index) => statement.bind(index + 1, value));
@@ -55,9 +64,7 @@ export async function countSteps(db, job: () => Promise<unknown>) {
     steps += 1;
     return 0;
   };
-  // sqlite-wasm accepts only a Function of its own realm, and Jest has another.
-  Object.setPrototypeOf(count, Object.getPrototypeOf(nodeRequire));
-  capi.sqlite3_progress_handler(db, 1, count, 0);
+  capi.sqlite3_progress_handler(db, 1, forSqlite(count), 0);
   await job();
   capi.sqlite3_progress_handler(db, 0, 0, 0);
   return steps;

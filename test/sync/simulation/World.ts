@@ -24,6 +24,9 @@ export class World {
   meanwhile = async _device => {};
   isStormy = false;
   zone: MemoryZone;
+  /** Thrown during a call to the store, a fault would pass for a failure of that call. */
+  private fault?: Error;
+  private readonly keepFault = (fault: Error) => (this.fault ??= fault);
 
   constructor(
     readonly dice: Dice,
@@ -120,6 +123,9 @@ export class World {
     this.story.push(
       `${device.name} ends its sync: ${device.status().problem ?? 'done'}`,
     );
+    if (this.fault) {
+      throw this.fault;
+    }
     this.ledger.noteSyncWrites(device);
     check(
       device.isDead || device.status().problem !== 'storage',
@@ -155,9 +161,9 @@ export class World {
     if (!device.isSyncing || device.isDead) {
       throw new SyncStoreError('offline');
     }
-    await this.meanwhile(device);
+    await this.meanwhile(device).catch(this.keepFault);
     const reply = await send();
-    await this.meanwhile(device);
+    await this.meanwhile(device).catch(this.keepFault);
     if (this.mishap(0.05, 'a reply is lost')) {
       throw new SyncStoreError('offline', this.dice.pick([0, 0, 30_000]));
     }

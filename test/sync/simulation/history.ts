@@ -50,6 +50,7 @@ async function storm(world: World, afterEvent) {
   const { dice, devices } = world;
   world.isStormy = true;
   world.meanwhile = async caller => {
+    world.ledger.noteSyncWrites(caller);
     const device = dice.pick([caller, ...devices]);
     if (!device.isDead && dice.chance(0.12)) {
       await (device.isSyncing
