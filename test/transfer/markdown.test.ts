@@ -55,6 +55,7 @@ test.each([
   ['comments', '<!--\n- [ ] a\n-->\n- [ ] b\n%%\n- [ ] c\n%%', ['b']],
   ['front matter', '---\nsteps:\n- [ ] a\n---\n- [ ] b', ['b']],
   ['rules', '---\n- [ ] a\n---\n- [ ] b', ['a', 'b']],
+  ['JSON first', '```json\n{"a": 1}\n```\n- [ ] a', ['a']],
   ['a wiki link first', '[[2027-01-06]]\n- [ ] a', ['a']],
   [
     'a folded block',

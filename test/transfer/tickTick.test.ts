@@ -149,6 +149,25 @@ test('a parent can come later, or be missing, abandoned or circular', () => {
   ]);
 });
 
+test('a shifted row and a cut-off last row are reported, and keep their words', () => {
+  const file = tickTickCsv([
+    { Title: 'Peas, beans', Priority: 1 },
+    { Title: 'Leeks' },
+    { Title: 'Kale', Content: 'Curly or flat' },
+  ]);
+  const { projects, warnings } = read(
+    file.replace('"Peas, beans"', 'Peas, beans').replace(/ or flat.*/, ''),
+  );
+  expect(projects[0].todos).toMatchObject([
+    { title: 'Peas', done: false, note: expect.stringContaining('beans') },
+    { title: 'Leeks', note: '' },
+    { title: 'Kale', note: expect.stringContaining('Curly') },
+  ]);
+  expect(warnings).toEqual([
+    expect.stringMatching(/stray comma.*“Peas”, “Kale”/),
+  ]);
+});
+
 test('a chain of 20,000 subtasks is one todo’s steps', () => {
   const rows = Array.from(
     { length: 20_001 },

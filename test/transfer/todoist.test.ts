@@ -163,18 +163,21 @@ test('a stray comma or quotation mark is reported, loses no words and stops no o
   const { projects, warnings } = read(
     [
       'TYPE,CONTENT,PRIORITY,INDENT,AUTHOR,RESPONSIBLE,DATE,DATE_LANG',
-      'task,Buy twine, canes,4,1,Author (4711),,2027-02-01,',
+      'task,Buy twine,canes,4,1,Author (4711),,2027-02-01,',
+      'task,Sow peas, beans, leeks,4,1,,,Feb 3, 2027,en',
       'task,"Big pots,4,1,,,,',
       'task,"Mulch, lots",4,1,,,2027-02-02,en',
     ].join('\n'),
   );
   expect(projects[0].todos).toMatchObject([
     { title: 'Buy twine', dueDate: null, note: 'canes, 2027-02-01' },
+    { title: 'Sow peas, beans, leeks', dueDate: '2027-02-03', note: '' },
     { title: '"Big pots' },
     { title: 'Mulch, lots', dueDate: '2027-02-02' },
   ]);
   expect(warnings).toEqual([
     expect.stringMatching(/stray comma.*“Buy twine”, “"Big pots”/),
+    expect.stringMatching(/^Stray commas.*“Sow peas, beans, leeks”/),
   ]);
 });
 

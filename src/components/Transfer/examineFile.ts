@@ -33,7 +33,10 @@ export async function examineFile(
       ...(await previewRestore(services, backup, progress)),
       name: file.name,
       purpose: 'restore',
-      origin: `Backup of ${formatDay(dayAt(backup.createdAt, clock), 'D MMMM YYYY')}`,
+      origin:
+        backup.createdAt === null
+          ? 'Backup'
+          : `Backup of ${formatDay(dayAt(backup.createdAt, clock), 'D MMMM YYYY')}`,
       projectNames: backup.records.project
         .filter(project => project.deletedAt === null)
         .map(project => project.name),

@@ -20,7 +20,12 @@ import {
   readSuperProductivity,
   superProductivityStateIn,
 } from './superProductivity';
-import { possibleHeaders, type Header, type Table } from './table';
+import {
+  CHECKLIST_LINE,
+  possibleHeaders,
+  type Header,
+  type Table,
+} from './table';
 import { readTickTick } from './tickTick';
 import { readTodoist } from './todoist';
 import { isZip, unzip } from './unzip';
@@ -38,7 +43,7 @@ const COLUMNS = {
 };
 
 /** What comes along when JSON is copied from a chat or a web page. */
-const JSON_LEAD = /^\s*(?:(?:```|\/\/).*\s+){0,20}/;
+const JSON_LEAD = /^(?:(?:```|\/\/).*\s+){0,20}/;
 /** Not "[", which also opens a Markdown link or checkbox. */
 const JSON_START = /^(?:\{\s*(?:["}]|$)|\[\s*(?:\[\s*)?[{"]|(?:\[\s*){3})/;
 const OTHER_DOCUMENT =
@@ -52,12 +57,14 @@ const unknownKind = (what: string): UserError =>
 /** A backup is checked against the records' own rules, further up. */
 type Backup = { backup: Record<string, unknown> };
 
-/** Null if the text is not that app's table. */
-function findHeader(text: string, app: keyof typeof COLUMNS): Header | null {
+/** Null if none is that app's. */
+function findHeader(
+  headers: Header[],
+  app: keyof typeof COLUMNS,
+): Header | null {
   const { needed, usual } = COLUMNS[app];
   const missingFrom = (header: Header, columns: string[]): string[] =>
     columns.filter(column => !header.names.includes(keyword(column)));
-  const headers = possibleHeaders(text).filter(({ names }) => names.length > 1);
   const complete = headers.find(
     header => missingFrom(header, needed).length === 0,
   );
@@ -95,24 +102,40 @@ function readJson(text: string, context: ReadContext): Source | Backup {
   return readSuperProductivity(state, context);
 }
 
+/** Anything at all can be read as a todo a line, so here the file's name has to help. */
+function refuseOtherKinds(name: string, text: string): void {
+  if (CHECKLIST_LINE.test(text)) {
+    return;
+  }
+  if (/\.[ct]sv$/i.test(name) && possibleHeaders(text).length > 0) {
+    throw unknownKind('This table doesn’t have the columns of an export.');
+  }
+  if (/\.json$/i.test(name) || OTHER_DOCUMENT.test(text)) {
+    throw unknownKind('This kind of file can’t be imported.');
+  }
+}
+
 function readText(
   name: string,
   bytes: Uint8Array,
   context: ReadContext,
 ): Source | Backup {
   const text = decodeText(bytes);
-  const json = text.replace(JSON_LEAD, '');
-  if (!/\S/.test(text)) {
+  const content = text.trim();
+  if (content === '') {
     throw new UserError('This file is empty. Export it again.');
   }
-  if (JSON_START.test(json)) {
-    return readJson(json.trimEnd(), context);
+  const json = content.replace(JSON_LEAD, '');
+  // A checklist can open with a code block of JSON.
+  if (
+    JSON_START.test(json) &&
+    (json === content || !CHECKLIST_LINE.test(json))
+  ) {
+    return readJson(json, context);
   }
-  const isSharedProject = text.trimEnd().endsWith(SIGNATURE);
-  const todoist = isSharedProject ? null : findHeader(text, 'Todoist');
-  const header = isSharedProject
-    ? null
-    : (todoist ?? findHeader(text, 'TickTick'));
+  const headers = content.endsWith(SIGNATURE) ? [] : possibleHeaders(text);
+  const todoist = findHeader(headers, 'Todoist');
+  const header = todoist ?? findHeader(headers, 'TickTick');
   measureRows(text, header !== null);
   if (header) {
     const table = { name, text: tidy(text), header };
@@ -120,20 +143,7 @@ function readText(
       ? readTodoist([table], context)
       : readTickTick(table, context);
   }
-  // Anything at all can be read as a todo a line, so here the name has to help.
-  const isOtherTable =
-    /\.[ct]sv$/i.test(name) &&
-    possibleHeaders(text).some(({ names }) => names.length > 1);
-  if (
-    OTHER_DOCUMENT.test(text) ||
-    ((isOtherTable || /\.json$/i.test(name)) && !/\[[ x]\] /i.test(text))
-  ) {
-    throw unknownKind(
-      isOtherTable
-        ? 'This table doesn’t have the columns that Furrow looks for.'
-        : 'This kind of file can’t be imported.',
-    );
-  }
+  refuseOtherKinds(name, text);
   return readMarkdown(name, tidy(text), context);
 }
 
@@ -150,7 +160,7 @@ function readZip(zip: Uint8Array, context: ReadContext): Source | Backup {
     let header: Header | null = null;
     try {
       text = decodeText(bytes);
-      header = findHeader(text, 'Todoist');
+      header = findHeader(possibleHeaders(text), 'Todoist');
     } catch {
       // Listed below, so that one bad file does not stop the rest.
     }

@@ -1,10 +1,11 @@
+import { takeWhile } from 'es-toolkit/array';
 import Papa from 'papaparse';
 import { UserError } from '../../types/errors';
 import { keyword } from './fileText';
 
 const DELIMITERS = [',', ';', '\t'];
 const HEADER_REACH = { characters: 20_000, lines: 40 };
-const FROM_FIRST_CHECKBOX = /^ *[-*+] \[.\] [^]*/m;
+export const CHECKLIST_LINE = /^[ >]*(?:[-*+]|\d+\.) \[.\] /m;
 /** Finding each one can take a pass over the rest of the file. */
 const MOST_BROKEN_ROWS = 20;
 
@@ -31,19 +32,30 @@ export interface Row {
   isBroken: boolean;
 }
 
-/** Every way to read one of the first lines as column names. A checklist has none. */
-export const possibleHeaders = (text: string): Header[] =>
-  text
+/** Every way to read one of the first lines as several column names. A checklist has none. */
+export function possibleHeaders(text: string): Header[] {
+  const lines = text
     .slice(0, HEADER_REACH.characters)
-    .replace(FROM_FIRST_CHECKBOX, '')
-    .split(/\r\n?|\n/, HEADER_REACH.lines)
+    .split(/\r\n?|\n/, HEADER_REACH.lines);
+  return takeWhile(lines, content => !CHECKLIST_LINE.test(content))
     .flatMap((content, line) =>
       DELIMITERS.map(delimiter => ({
         names: content.split(delimiter).map(keyword),
         delimiter,
         line,
       })),
-    );
+    )
+    .filter(({ names }) => names.length > 1);
+}
+
+/** The fence that closes a table copied from a chat is not text. */
+const hasText = (cell: string): boolean => /[^\s`]/.test(cell);
+
+export const rowOf = (cells: string[], { names }: Header): Row => ({
+  cells,
+  get: column => cells[names.indexOf(column)]?.trim() ?? '',
+  isBroken: cells.slice(names.length).some(hasText),
+});
 
 /** NaN unless the cell is a number, as a person or a spreadsheet writes one. Empty is zero. */
 export const numberIn = (cell: string): number =>
@@ -60,20 +72,10 @@ const lineEnd = (text: string, from: number): number =>
 /** Visits the rows below the header that hold something. Lines end in "\n". */
 export function forEachRow(
   text: string,
-  { names, delimiter, line }: Header,
+  header: Header,
   visit: (row: Row) => void,
 ): void {
-  const take = (cells: string[], hasStrayQuote: boolean): void => {
-    const hasText = (cell: string): boolean => /[^\s`]/.test(cell);
-    if (cells.some(hasText)) {
-      visit({
-        cells,
-        get: column => cells[names.indexOf(column)]?.trim() ?? '',
-        isBroken: hasStrayQuote || cells.slice(names.length).some(hasText),
-      });
-    }
-  };
-
+  const { delimiter, line } = header;
   let at = 0;
   for (let skipped = 0; skipped <= line; skipped++) {
     at = lineEnd(text, at);
@@ -90,7 +92,9 @@ export function forEachRow(
           isStuck = true;
           parser.abort();
         } else {
-          take(data, false);
+          if (data.some(hasText)) {
+            visit(rowOf(data, header));
+          }
           at = start + meta.cursor;
         }
       },
@@ -100,11 +104,12 @@ export function forEachRow(
     }
     // A stray quote would swallow the rows after it, so its line is read on its own.
     const end = lineEnd(text, at);
-    const cells = text.slice(at, end).trimEnd().split(delimiter);
-    take(
-      cells.map(cell => cell.replace(/^"(.*)"$/, '$1')),
-      true,
-    );
+    const cells = text
+      .slice(at, end)
+      .trimEnd()
+      .split(delimiter)
+      .map(cell => cell.replace(/^"(.*)"$/, '$1'));
+    visit({ ...rowOf(cells, header), isBroken: true });
     at = end;
   }
   throw new UserError(

@@ -11,7 +11,13 @@ import {
   type SourceProject,
   type SourceTask,
 } from './shape';
-import { forEachRow, numberIn, type Row, type Table } from './table';
+import {
+  forEachRow,
+  numberIn,
+  type Header,
+  type Row,
+  type Table,
+} from './table';
 import { SECTIONS, SHIFTED_ROWS } from './Warnings';
 
 const STATES: Record<number, SourceTask['state']> = {
@@ -22,10 +28,17 @@ const STATES: Record<number, SourceTask['state']> = {
 };
 /** About as many as there are. Looking one up is slow, and a damaged column has thousands. */
 const MOST_ZONES = 600;
+const KINDS = ['text', 'checklist', 'note', ''];
 const CHECKLIST_ITEM = /^ *([▫▪])\ufe0f?(.*)\n?/gm;
 
 const isSet = (cell: string): boolean =>
   /^(true|y|yes|10?)$/.test(keyword(cell));
+
+/** A stray comma in a title makes the row too long, and pushes words under "Kind". */
+const isShifted = (row: Row, { names }: Header): boolean =>
+  row.isBroken ||
+  (row.cells.length > names.length &&
+    !KINDS.includes(keyword(row.get('kind'))));
 
 /** Orders can differ by less than a double can tell. */
 function orderOf(row: Row): number | bigint {
@@ -159,7 +172,7 @@ export function readTickTick(
   const sections = new Set<string>();
   for (const { row, project } of entries) {
     const title = row.get('title');
-    if (row.isBroken) {
+    if (isShifted(row, header)) {
       const rest = row.cells.filter(cell => cell.trim() !== '').join(', ');
       project.tasks.push({ title, state: 'open', notes: [rest] });
       warnings.add(SHIFTED_ROWS, title);

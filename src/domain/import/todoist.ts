@@ -19,6 +19,7 @@ import {
 import {
   forEachRow,
   numberIn,
+  rowOf,
   type Header,
   type Row,
   type Table,
@@ -71,6 +72,21 @@ const isShifted = (row: Row, header: Header): boolean =>
       numberIn(row.get('priority').replace(/^p(?=\d)/i, '')) +
         numberIn(row.get('indent')),
     ));
+
+/** A comma in a sentence has a space after it. Null unless closing those up makes the row line up. */
+function rejoined({ cells }: Row, header: Header): Row | null {
+  // Tidied text has no NULs, so they can stand for the true separators.
+  const joined = cells
+    .join('\0')
+    .replaceAll('\0 ', `${header.delimiter} `)
+    .split('\0');
+  const row = rowOf(joined, header);
+  return joined.length < cells.length &&
+    row.get('content') !== '' &&
+    !isShifted(row, header)
+    ? row
+    : null;
+}
 
 /** The words of a row whose columns can't be trusted, less its title and anyone's name. */
 const strayText = (row: Row): string =>
@@ -176,7 +192,15 @@ function readProject(
     }
   };
 
-  forEachRow(text, header, row => {
+  forEachRow(text, header, written => {
+    const row =
+      (isShifted(written, header) && rejoined(written, header)) || written;
+    if (row !== written) {
+      warnings.add(
+        'Stray commas are read as part of the text',
+        row.get('content'),
+      );
+    }
     const kind = kindOf(row);
     const content = row.get('content');
     const shifted = isShifted(row, header);

@@ -15,7 +15,8 @@ import { SETTING_NAMES } from '../../types/settings';
 import { settingRecordSchema, type SettingRecord } from '../SettingsService';
 
 export interface Backup {
-  createdAt: Instant;
+  /** Only for show, so null if it can't be read. */
+  createdAt: Instant | null;
   settings: SettingRecord[];
   records: { [K in RecordKind]: RecordOf<K>[] };
   warnings: string[];
@@ -23,7 +24,11 @@ export interface Backup {
 
 const envelopeSchema = z.object({
   version: z.int().positive(),
-  createdAt: z.iso.datetime({ offset: true }),
+  createdAt: z.iso
+    .datetime({ offset: true })
+    .transform(Date.parse)
+    .nullable()
+    .catch(null),
   settings: z.array(z.unknown()),
   records: z.record(z.string(), z.array(z.unknown())),
 });
@@ -96,7 +101,7 @@ export function readBackup(json: Record<string, unknown>): Backup {
     throw damaged();
   }
   return {
-    createdAt: Date.parse(envelope.createdAt),
+    createdAt: envelope.createdAt,
     settings,
     records,
     warnings: warnings.list(),
