@@ -25,6 +25,20 @@ test('crossing the breakpoint keeps the selection and the typing', async ({
   await expect(app.field('Search projects')).toHaveValue('the');
 });
 
+test('an open sheet follows a rotation with its typing', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize(SIZES.ipad);
+  await app.open();
+  await app.tap('Create your first project');
+  await app.field('Name').fill('Garden');
+  await app.button('Save').hover();
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await expect(app.button('Save')).toBeInViewport({ ratio: 1 });
+  await expect(app.field('Name')).toHaveValue('Garden');
+});
+
 test('the dashboard and statistics use two columns on an iPad', async ({
   app,
   page,

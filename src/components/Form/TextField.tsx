@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
   useController,
   type FieldPath,
@@ -9,6 +9,7 @@ import { RADIUS } from '../../constants/tokens';
 import { themedStyles } from '../../hooks/useTheme';
 import { Field } from './Field';
 import { Input, type InputProps } from './Input';
+import { useFocusRing } from './useFocusRing';
 
 export function TextField({
   error,
@@ -17,7 +18,7 @@ export function TextField({
   ...props
 }: InputProps & { error?: string }): ReactElement {
   const styles = useStyles();
-  const [isFocused, setFocused] = useState(false);
+  const [focusRing, setFocused] = useFocusRing();
   return (
     <Field label={props.label} error={error}>
       <Input
@@ -30,7 +31,7 @@ export function TextField({
         }}
         style={[
           styles.box,
-          isFocused && styles.focused,
+          focusRing,
           error !== undefined && styles.invalid,
           style,
         ]}
@@ -72,10 +73,7 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.page,
   },
-  focused: {
-    borderColor: colors.accent,
-    boxShadow: `0 0 0 1px ${colors.accent}`,
-  },
+
   invalid: {
     borderColor: colors.error,
     boxShadow: `0 0 0 1px ${colors.error}`,

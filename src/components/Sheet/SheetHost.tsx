@@ -1,12 +1,14 @@
 import {
   useContext,
   useEffect,
+  useReducer,
   useRef,
   useState,
   useSyncExternalStore,
   type ReactElement,
   type ReactNode,
 } from 'react';
+import { View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { RADIUS, SPACE, WIDTH } from '../../constants/tokens';
 import { useLatest } from '../../hooks/useLatest';
@@ -35,6 +37,9 @@ function Panel({ entries }: { entries: SheetEntry[] }): ReactElement {
   const stack = useContext(SheetStackContext);
   const panel = useRef<ActionSheetRef>(null);
   const top = entries.at(-1) as SheetEntry;
+  // The library places the panel only when the panel's own size changes, so it
+  // changes by a point whenever the window's does.
+  const [paddingTop, nudge] = useReducer((was: number) => 1 - was, 0);
 
   useEffect(() => {
     panel.current?.[top.isClosing ? 'hide' : 'show']();
@@ -57,7 +62,8 @@ function Panel({ entries }: { entries: SheetEntry[] }): ReactElement {
       defaultOverlayOpacity={0.5}
       openAnimationConfig={OPEN_SPRING}
       closeAnimationConfig={CLOSE_TIMING}
-      containerStyle={styles.sheet}
+      containerStyle={{ ...styles.sheet, paddingTop }}
+      ExtraOverlayComponent={<View onLayout={nudge} style={styles.window} />}
       indicatorStyle={styles.grabber}
       backdropProps={BACKDROP}
       onRequestClose={() => {
@@ -102,6 +108,7 @@ const useStyles = themedStyles(colors => ({
     borderTopLeftRadius: RADIUS.header,
     borderTopRightRadius: RADIUS.header,
   },
+  window: { position: 'absolute', height: '100%' },
   grabber: {
     width: 36,
     height: 5,

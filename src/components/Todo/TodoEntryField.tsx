@@ -10,6 +10,7 @@ import { Card } from '../Card';
 import { Chip } from '../Chip';
 import { FieldError } from '../Form/Field';
 import { Input, type InputRef } from '../Form/Input';
+import { useFocusRing } from '../Form/useFocusRing';
 import { Icon } from '../Icon';
 import { layout } from '../layout';
 import type { TodoEntry } from './useTodoEntry';
@@ -22,6 +23,7 @@ export function TodoEntryField({
   inSheet?: boolean;
 }): ReactElement {
   const today = useToday();
+  const [focusRing, setFocused] = useFocusRing();
   const input = useRef<InputRef>(null);
   const date = entry.dueDate && shortDate(entry.dueDate, today);
 
@@ -31,7 +33,7 @@ export function TodoEntryField({
   };
 
   return (
-    <Card flush inset={inSheet} style={styles.card}>
+    <Card flush inset={inSheet} style={[styles.card, inSheet && focusRing]}>
       <View style={layout.row}>
         <Icon glyph={Plus} tone="accent" size={24} />
         {/* It has several lines so that a pasted list keeps its line breaks. */}
@@ -44,7 +46,11 @@ export function TodoEntryField({
           enterKeyHint="done"
           value={entry.text}
           onChangeText={entry.setText}
-          onFocus={entry.prepare}
+          onFocus={() => {
+            setFocused(true);
+            entry.prepare();
+          }}
+          onBlur={() => setFocused(false)}
           onReturn={entry.submit}
           style={styles.input}
         />
