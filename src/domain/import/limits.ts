@@ -25,6 +25,15 @@ export function refuseTooMany(records: number, pieces = 0): void {
 export const tooDeep = (): UserError =>
   new UserError('This file is nested too deeply for Furrow to read.');
 
+/** A hundred levels of four spaces. The lexer recurses at each. */
+const DEEP_LINE = /^(?:[ \t>]|[-*+][ \t]|\d{1,9}[.)][ \t]){400}[ \t]*\S/m;
+
+export function refuseDeepMarkdown(text: string): void {
+  if (DEEP_LINE.test(text)) {
+    throw tooDeep();
+  }
+}
+
 function refuseLongRow(length: number): void {
   if (length > LONGEST_ROW) {
     throw new UserError(

@@ -1,8 +1,6 @@
 import { Lexer, type MarkedToken, type Token, type TokensList } from 'marked';
 import { tooDeep } from './limits';
 
-/** A hundred levels of four spaces. The lexer recurses at each. */
-const DEEP_LINE = /^(?:[ \t>]|[-*+][ \t]|\d{1,9}[.)][ \t]){400}[ \t]*\S/m;
 /** Each level of nesting reads its text again. This allows ordinary depth at any size. */
 const readingBudget = (length: number): number => 10_000_000 + 8 * length;
 
@@ -44,9 +42,6 @@ export interface MarkdownBlocks {
 }
 
 export function markdownBlocks(text: string): MarkdownBlocks {
-  if (DEEP_LINE.test(text)) {
-    throw tooDeep();
-  }
   const asides: string[] = [];
   const setAside = (aside: string): string => {
     asides.push(aside);

@@ -6,6 +6,7 @@ import { fit } from './fit';
 import {
   measureJson,
   measureRows,
+  refuseDeepMarkdown,
   refuseTooLarge,
   refuseTooMany,
 } from './limits';
@@ -136,13 +137,15 @@ function readText(
   const headers = content.endsWith(SIGNATURE) ? [] : possibleHeaders(text);
   const todoist = findHeader(headers, 'Todoist');
   const header = todoist ?? findHeader(headers, 'TickTick');
-  measureRows(text, header !== null);
   if (header) {
+    measureRows(text, true);
     const table = { name, text: tidy(text), header };
     return todoist
       ? readTodoist([table], context)
       : readTickTick(table, context);
   }
+  refuseDeepMarkdown(text);
+  measureRows(text, false);
   refuseOtherKinds(name, text);
   return readMarkdown(name, tidy(text), context);
 }

@@ -24,7 +24,7 @@ import {
   IMPORTED_KINDS,
   type ImportedKind,
 } from './importDrafts';
-import { contentsOf, revive } from './revive';
+import { cascadeOf, revive } from './revive';
 
 /** Deleted as of then, an undone import stays out of Recently Deleted and goes at the next purge. */
 const LONG_AGO = Date.UTC(2000, 0);
@@ -125,7 +125,7 @@ async function undoBatch<K extends ImportedKind>(
   const returning = fromTrash.filter(record => untouched.delete(record.id));
   if (returning.length > 0) {
     await writer.save(kind, returning);
-    await contentsOf[kind]?.remove(writer, idsOf(returning));
+    await cascadeOf(kind)?.remove?.(writer, idsOf(returning));
   }
 
   const inUse = await idsInUse(writer.db, kind, [...untouched.keys()]);

@@ -2,25 +2,14 @@ import { chunk } from 'es-toolkit/array';
 import type { RecordKind, RecordOf } from '../../db/recordKinds';
 import { getRecords } from '../../db/repositories/recordRepository';
 import type { DraftOf, Writer } from '../../db/Writer';
-import {
-  deleteProjectContents,
-  deleteTodoContents,
-  restoreProjectContents,
-  restoreTodoContents,
-} from '../trash/cascade';
+import { cascades } from '../trash/TrashService';
 import { BATCH_RECORDS, idsOf } from './batches';
 
 /** A project's contents come back in one go, so a few projects make a batch. */
 const PROJECTS_AT_ONCE = 10;
 
-type Cascade = typeof deleteTodoContents;
-
-export const contentsOf: Partial<
-  Record<RecordKind, { remove: Cascade; restore: Cascade }>
-> = {
-  project: { remove: deleteProjectContents, restore: restoreProjectContents },
-  todo: { remove: deleteTodoContents, restore: restoreTodoContents },
-};
+export const cascadeOf = (kind: RecordKind): (typeof cascades)['project'] =>
+  kind === 'position' ? undefined : cascades[kind];
 
 /**
  * Writes drafts over their own deletions, stamped afresh. What was deleted
@@ -49,7 +38,7 @@ export async function revive<K extends RecordKind>(
     idsOf(drafts),
     kind === 'project' ? PROJECTS_AT_ONCE : BATCH_RECORDS,
   )) {
-    await contentsOf[kind]?.restore(writer, ids);
+    await cascadeOf(kind)?.restore(writer, ids);
   }
   return { written, replaced };
 }
