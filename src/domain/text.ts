@@ -1,11 +1,15 @@
 import { deburr } from 'es-toolkit/string';
 
+const BEYOND_ASCII = /[^\0-~]/;
+
 /**
  * Drops accents, case and the curl that iOS gives apostrophes. Upper case,
  * because lowering Σ depends on its place in the word.
  */
 export const fold = (text: string): string =>
-  deburr(text.normalize('NFD')).toUpperCase().replaceAll('’', "'");
+  BEYOND_ASCII.test(text)
+    ? deburr(text.normalize('NFD')).toUpperCase().replaceAll('’', "'")
+    : text.toUpperCase();
 
 export const firstLine = (text: string): string =>
   /\S.*/.exec(text)?.[0].trimEnd() ?? '';

@@ -2,13 +2,11 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import { useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { showToast } from '../../hooks/toast';
 import { useLatest } from '../../hooks/useLatest';
 import { useIsPremium, useServices } from '../../hooks/useStore';
 import { Button } from '../Button';
-import { IconTile } from '../IconTile';
-import { layout } from '../layout';
+import { Facts } from '../Facts';
 import { Notice } from '../Notice';
 import { Sheet } from '../Sheet/Sheet';
 import { useCurrentSheet } from '../Sheet/SheetStack';
@@ -80,17 +78,7 @@ export function PaywallSheet({
       <Text tone="muted">
         Pay once and keep it, on all your devices. No subscription.
       </Text>
-      {BENEFITS.map(({ glyph, title, detail }) => (
-        <View key={title} style={layout.row}>
-          <IconTile glyph={glyph} size={48} />
-          <View style={layout.lines}>
-            <Text variant="row">{title}</Text>
-            <Text variant="detail" tone="muted">
-              {detail}
-            </Text>
-          </View>
-        </View>
-      ))}
+      <Facts facts={BENEFITS} />
     </Sheet>
   );
 }

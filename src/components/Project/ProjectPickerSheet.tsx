@@ -19,6 +19,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { ProjectSheet } from './ProjectSheet';
 import { ProjectTile } from './ProjectTile';
+import { StatusChips } from './StatusChips';
 
 /** With more projects than this, the list gets a search field. */
 const SHORT_LIST = 7;
@@ -27,6 +28,8 @@ export interface ProjectPickerProps {
   title?: string;
   selectedId: string | null;
   onPick(id: string): void;
+  /** For looking back: archived projects can be chosen, and no new one made. */
+  isFilter?: boolean;
   /** Adds a first choice that is no project at all. */
   none?: { label: string; onPick(): void };
 }
@@ -35,14 +38,16 @@ export function ProjectPickerSheet({
   title = 'Choose project',
   selectedId,
   onPick,
+  isFilter,
   none,
 }: ProjectPickerProps): ReactElement {
   const { close } = useCurrentSheet();
   const openSheet = useOpenSheet();
   const [search, setSearch] = useState('');
-  const { limit, extend } = usePaging(search);
-  const projects = useProjectsQuery({ status: 'active', search, limit });
-  const activeCount = useProjectCountsQuery().data?.active ?? 0;
+  const [status, setStatus] = useState<ProjectLabel['status']>('active');
+  const { limit, extend } = usePaging(status + search);
+  const projects = useProjectsQuery({ status, search, limit });
+  const { data: counts = { active: 0, archived: 0 } } = useProjectCountsQuery();
 
   const closeAnd = (action: () => void) => () => {
     close();
@@ -75,17 +80,22 @@ export function ProjectPickerSheet({
     <Sheet
       title={title}
       footer={
-        <Button
-          label="New project"
-          kind="tinted"
-          glyph={Plus}
-          onPress={closeAnd(() =>
-            openSheet(<ProjectSheet onCreated={onPick} />),
-          )}
-        />
+        !isFilter && (
+          <Button
+            label="New project"
+            kind="tinted"
+            glyph={Plus}
+            onPress={closeAnd(() =>
+              openSheet(<ProjectSheet onCreated={onPick} />),
+            )}
+          />
+        )
       }
     >
-      {activeCount > SHORT_LIST && (
+      {isFilter && counts.archived > 0 && (
+        <StatusChips value={status} onChange={setStatus} />
+      )}
+      {(counts[status] > SHORT_LIST || search !== '') && (
         <SearchField
           inset
           label="Search projects"
@@ -109,8 +119,8 @@ export function ProjectPickerSheet({
       {projects.data?.items.length === 0 && (
         <Text tone="muted">
           {search
-            ? 'No active project has that name.'
-            : 'You have no active projects yet.'}
+            ? `No ${status} project has that name.`
+            : `You have no ${status} projects.`}
         </Text>
       )}
     </Sheet>

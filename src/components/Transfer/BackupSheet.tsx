@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { showToast } from '../../hooks/toast';
 import { UserError } from '../../types/errors';
 import { Button } from '../Button';
+import { Facts } from '../Facts';
 import { Sheet } from '../Sheet/Sheet';
 import { useCurrentSheet } from '../Sheet/SheetStack';
-import { Facts } from './Facts';
 import { useLongTask } from './useLongTask';
 
 const FACTS = [

@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/tokens';
 import { countOf } from '../../domain/wording';
 import { Card } from '../Card';
+import { Facts } from '../Facts';
 import { Icon } from '../Icon';
 import { layout } from '../layout';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
 import { namedCounts } from './counts';
 import type { ExaminedFile } from './examineFile';
-import { Facts } from './Facts';
 
 const NAMES_SHOWN = 5;
 

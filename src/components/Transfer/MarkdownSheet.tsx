@@ -7,9 +7,9 @@ import type { SharedFile } from '../../ports/Files';
 import type { Ports } from '../../ports/Ports';
 import type { ProjectLabel } from '../../types/views';
 import { Button } from '../Button';
+import { Facts } from '../Facts';
 import { Sheet } from '../Sheet/Sheet';
 import { useCurrentSheet } from '../Sheet/SheetStack';
-import { Facts } from './Facts';
 import { useLongTask } from './useLongTask';
 
 const WORDING = {

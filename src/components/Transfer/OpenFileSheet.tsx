@@ -6,11 +6,11 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../Button';
+import { Facts } from '../Facts';
 import { Sheet } from '../Sheet/Sheet';
 import { useCurrentSheet } from '../Sheet/SheetStack';
 import { Text } from '../Text';
 import { examineFile, type ExaminedFile } from './examineFile';
-import { Facts } from './Facts';
 import { FilePreview } from './FilePreview';
 import { useLongTask } from './useLongTask';
 

@@ -78,6 +78,7 @@ export function TimesheetSheet({
       <PeriodField value={period} onChange={setPeriod} />
       <Field label="Project">
         <ProjectChip
+          isFilter
           selectedId={projectId}
           onPick={setProjectId}
           none={{ label: 'All projects', onPick: () => setProjectId(null) }}

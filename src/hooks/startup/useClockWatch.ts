@@ -26,10 +26,10 @@ export function useClockWatch(): void {
     const wait = (): void => {
       const now = clock.now();
       // Short waits, because a long one drifts from the clock while the device sleeps.
-      const delay =
-        endsAt === null
-          ? MINUTE_MS - (now % MINUTE_MS)
-          : Math.min(endsAt - now, 1000);
+      const delay = Math.min(
+        MINUTE_MS - (now % MINUTE_MS),
+        (endsAt ?? Infinity) - now,
+      );
       timeout = setTimeout(
         () => {
           calendar.catchUp();

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { Ports } from '../../ports/Ports';
+import { readDashboard } from '../../redux/dashboard';
 import { createStore, type AppStore } from '../../redux/store';
 import { createServices } from '../../services/createServices';
 
@@ -8,6 +9,12 @@ export type Launch =
   | { status: 'open'; store: AppStore }
   | { status: 'failed'; error: unknown };
 
+async function openStore(ports: Ports): Promise<AppStore> {
+  const store = createStore(await createServices(ports));
+  await store.dispatch(readDashboard);
+  return store;
+}
+
 /** Opens the local data, and gives a way to try again if that fails. */
 export function useLaunch(ports: Ports): [Launch, retry: () => void] {
   const [launch, setLaunch] = useState<Launch>({ status: 'opening' });
@@ -15,8 +22,8 @@ export function useLaunch(ports: Ports): [Launch, retry: () => void] {
 
   useEffect(() => {
     if (isOpening) {
-      createServices(ports).then(
-        services => setLaunch({ status: 'open', store: createStore(services) }),
+      openStore(ports).then(
+        store => setLaunch({ status: 'open', store }),
         error => setLaunch({ status: 'failed', error }),
       );
     }

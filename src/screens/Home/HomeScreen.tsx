@@ -10,6 +10,7 @@ import { wholeMinutes } from '../../domain/wording';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFocusSummary } from '../../hooks/useFocusSummary';
 import { useAppSelector, useSetting } from '../../hooks/useStore';
+import { DASHBOARD_READS } from '../../redux/dashboard';
 import { useNotesQuery, useProjectCountsQuery } from '../../redux/recordsApi';
 import { Dashboard } from './components/Dashboard';
 import { DashboardEditor } from './components/DashboardEditor';
@@ -44,7 +45,7 @@ export function HomeScreen(): ReactElement {
   const { today, hour } = useAppSelector(state => state.calendar);
   const [isEditing, setEditing] = useState(false);
   const counts = useProjectCountsQuery();
-  const quickNotes = useNotesQuery({ projectId: null, limit: 1 });
+  const quickNotes = useNotesQuery(DASHBOARD_READS.quickNote);
   const figures = useFigures();
 
   if (isEditing) {

@@ -5,10 +5,10 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ChipGroup } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/Form/SearchField';
 import { ProjectRow } from '../../components/Project/ProjectRow';
+import { StatusChips } from '../../components/Project/StatusChips';
 import { useNewProject } from '../../components/Project/useNewProject';
 import { pagedList } from '../../components/Screen/pagedList';
 import { Screen } from '../../components/Screen/Screen';
@@ -21,11 +21,6 @@ import {
 } from '../../redux/recordsApi';
 import type { ProjectFilter } from '../../types/views';
 import { useStyles } from './ProjectsScreen.styles';
-
-const STATUSES = [
-  { value: 'active', label: 'Active' },
-  { value: 'archived', label: 'Archived' },
-] as const;
 
 export type ListFilter = Omit<ProjectFilter, 'limit'>;
 
@@ -90,9 +85,7 @@ export function ProjectsScreen({
               value={filter.search}
               onChange={search => onFilter({ ...filter, search })}
             />
-            <ChipGroup
-              label="Show"
-              options={STATUSES}
+            <StatusChips
               value={filter.status}
               onChange={status => onFilter({ ...filter, status })}
             />

@@ -4,14 +4,13 @@ import { Pending } from '../../../components/Pending';
 import { ProjectRow } from '../../../components/Project/ProjectRow';
 import { Text } from '../../../components/Text';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { DASHBOARD_READS } from '../../../redux/dashboard';
 import { useRecentProjectsQuery } from '../../../redux/recordsApi';
 import { CARD_TITLES } from '../cardTitles';
 
-const SHOWN = 4;
-
 export function ActiveProjectsCard(): ReactElement {
   const { openTab, openProject } = useAppNavigation();
-  const projects = useRecentProjectsQuery(SHOWN);
+  const projects = useRecentProjectsQuery(DASHBOARD_READS.projectCount);
   return (
     <Card>
       <CardLink

@@ -4,12 +4,13 @@ import { NotePreview } from '../../../components/Note/NotePreview';
 import { Pending } from '../../../components/Pending';
 import { Text } from '../../../components/Text';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { DASHBOARD_READS } from '../../../redux/dashboard';
 import { useNotesQuery } from '../../../redux/recordsApi';
 import { CARD_TITLES } from '../cardTitles';
 
 export function QuickNoteCard(): ReactElement {
   const { navigate } = useAppNavigation();
-  const notes = useNotesQuery({ projectId: null, limit: 1 });
+  const notes = useNotesQuery(DASHBOARD_READS.quickNote);
   const newest = notes.data?.items[0];
   return (
     <Card>

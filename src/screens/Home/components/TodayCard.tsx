@@ -7,16 +7,15 @@ import { Text } from '../../../components/Text';
 import { TodoRow } from '../../../components/Todo/TodoRow';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useToday } from '../../../hooks/useStore';
+import { DASHBOARD_READS } from '../../../redux/dashboard';
 import { useAgendaQuery } from '../../../redux/recordsApi';
 import type { Loadable } from '../../../types/loadable';
 import type { Agenda } from '../../../types/views';
 import { CARD_TITLES } from '../cardTitles';
 import { styles } from '../HomeScreen.styles';
 
-const SHOWN = 10;
-
 export const useTodayAgenda = (): Loadable<Agenda> =>
-  useAgendaQuery({ today: useToday(), withUpcoming: false, limit: SHOWN });
+  useAgendaQuery({ today: useToday(), ...DASHBOARD_READS.agenda });
 
 export function TodayCard(): ReactElement {
   const { navigate } = useAppNavigation();

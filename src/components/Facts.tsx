@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Glyph } from '../Icon';
-import { IconTile } from '../IconTile';
-import { layout } from '../layout';
-import { Text } from '../Text';
+import type { Glyph } from './Icon';
+import { IconTile } from './IconTile';
+import { layout } from './layout';
+import { Text } from './Text';
 
 export interface Fact {
   glyph: Glyph;
