@@ -1,16 +1,32 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { createContext, useContext, type ReactElement } from 'react';
+import { createContext, memo, useContext, type ReactElement } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
+import Svg, { Path } from 'react-native-svg';
 import { useServices } from '../hooks/useStore';
-import { IconButton } from './IconButton';
+import { useColors } from '../hooks/useTheme';
+import { layout } from './layout';
 import type { MenuItem } from './Sheet/MenuSheet';
+import { Touchable } from './Touchable';
 
 export const RemeasureRowsContext = createContext<(() => void) | undefined>(
   undefined,
 );
+
+/** Lucide's grip is six shapes, and every row of a list has one. This is one. */
+const Grip = memo(function Dots(): ReactElement {
+  return (
+    <Svg aria-hidden width={20} height={20}>
+      <Path
+        d="M7.5 4v.01M7.5 10v.01M7.5 16v.01M12.5 4v.01M12.5 10v.01M12.5 16v.01"
+        stroke={useColors().muted}
+        strokeWidth={3.2}
+        strokeLinecap="round"
+      />
+    </Svg>
+  );
+});
 
 /** Holding it drags the row. Tapping it should offer the same moves without a drag. */
 export function DragHandle({
@@ -31,14 +47,16 @@ export function DragHandle({
     }
   };
   return (
-    <IconButton
-      label={`Reorder ${name}`}
-      glyph={GripVertical}
+    <Touchable
+      style={layout.target}
+      aria-label={`Reorder ${name}`}
       onPressIn={useContext(RemeasureRowsContext)}
       delayLongPress={150}
       onLongPress={lift}
       onPress={onPress}
-    />
+    >
+      <Grip />
+    </Touchable>
   );
 }
 

@@ -1,8 +1,10 @@
 import { capitalize } from 'es-toolkit/string';
+import { removeRecord } from '../redux/trashThunks';
 import { describeError } from '../types/errors';
 import type { DeletableKind } from '../types/views';
 import { showErrorToast, showToast } from './toast';
 import { useAction } from './useAction';
+import { useAppDispatch } from './useStore';
 
 const showUndoFailure = (error: unknown): void =>
   showErrorToast(
@@ -15,9 +17,10 @@ export function useDelete(): (
   id: string,
 ) => Promise<boolean> {
   const run = useAction();
+  const dispatch = useAppDispatch();
   return (kind, id) =>
     run(async ({ trash }) => {
-      await trash.remove(kind, id);
+      await dispatch(removeRecord(kind, id));
       showToast(`${capitalize(kind)} deleted`, {
         label: 'Undo',
         onPress: () => trash.restore(kind, id).catch(showUndoFailure),

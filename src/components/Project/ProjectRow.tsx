@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/tokens';
 import { percentDone, progressLabel } from '../../domain/progress';
@@ -23,14 +23,15 @@ function describeContents({
     : 'Ready for its first todo';
 }
 
-export function ProjectRow({
+const Summary = memo(function ProjectFigures({
   project,
-  style,
-  ...props
-}: TouchableProps & { project: ProjectSummary }): ReactElement {
+}: {
+  project: ProjectSummary;
+}): ReactElement {
   const percent = percentDone(project);
   return (
-    <Touchable {...props} style={[layout.row, style]}>
+    <>
+      {' '}
       <ProjectTile project={project} />
       <View style={layout.lines}>
         <View style={styles.titleLine}>
@@ -48,6 +49,18 @@ export function ProjectRow({
         </Text>
         {percent !== null && <ProgressBar percent={percent} />}
       </View>
+    </>
+  );
+});
+
+export function ProjectRow({
+  project,
+  style,
+  ...props
+}: TouchableProps & { project: ProjectSummary }): ReactElement {
+  return (
+    <Touchable {...props} style={[layout.row, style]}>
+      <Summary project={project} />
     </Touchable>
   );
 }
