@@ -1,5 +1,7 @@
 import type { ComponentRef, ReactElement, Ref } from 'react';
 import {
+  // eslint-disable-next-line no-restricted-imports -- It picks a role, not a service.
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -38,7 +40,8 @@ export function Touchable({
     <Pressable
       {...props}
       {...keyboard}
-      role={role}
+      // VoiceOver has no trait for a tab, and would read one as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       onPress={() => onPress()}
       style={({ pressed }) => [
         style,
