@@ -6,10 +6,14 @@ import notifee, {
   type Event,
   type NotificationSettings,
 } from '@notifee/react-native';
+import { DAY_MS, MINUTE_MS } from '../src/domain/days';
 import type {
   AlertPermission,
   PhaseNotifier,
 } from '../src/ports/PhaseNotifier';
+import { clock } from './clock';
+import { replyTo } from './reply';
+import NativeFurrowSystem from './specs/NativeFurrowSystem';
 
 const SECOND_MS = 1000;
 
@@ -27,6 +31,15 @@ function permissionIn(settings: NotificationSettings): AlertPermission {
 /** Notifee refuses a time that has passed, and drops the fraction of a second. */
 const triggerTime = (fireAt: number): number =>
   Math.ceil(Math.max(fireAt, Date.now() + SECOND_MS) / SECOND_MS) * SECOND_MS;
+
+/** In the hour that repeats, iOS may take the clock's reading as past and not keep the alert. */
+function afterRepeatedHour(at: number): number {
+  const offset = clock.utcOffsetMin(at);
+  const setBackMs = (clock.utcOffsetMin(at - DAY_MS) - offset) * MINUTE_MS;
+  const isRepeated =
+    setBackMs > 0 && clock.utcOffsetMin(at - setBackMs) !== offset;
+  return isRepeated ? at + setBackMs : at;
+}
 
 export const notifier: PhaseNotifier = {
   async schedule(id, fireAt, text) {
@@ -46,8 +59,13 @@ export const notifier: PhaseNotifier = {
         body: text,
         ios: { sound: 'default', interruptionLevel: 'timeSensitive' },
       },
-      { type: TriggerType.TIMESTAMP, timestamp: triggerTime(fireAt) },
+      {
+        type: TriggerType.TIMESTAMP,
+        timestamp: afterRepeatedHour(triggerTime(fireAt)),
+      },
     );
+    // Notifee can only set an alert by the local clock's reading.
+    await replyTo(NativeFurrowSystem.moveAlert(id, fireAt));
     return 'scheduled';
   },
   cancel: id => notifee.cancelTriggerNotification(id),

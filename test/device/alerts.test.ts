@@ -1,7 +1,12 @@
 import { Linking, NativeModules, nativeEvents } from 'react-native';
 import { notifier } from '../../device/alerts';
 import { createLinks } from '../../device/links';
+import { nativeSystem, ok, setZone } from './support/native';
 
+jest.mock(
+  '../../device/specs/NativeFurrowSystem',
+  () => require('./support/native').nativeSystem,
+);
 // Notifee's own JavaScript runs, with its checks. Only what is below it stands in.
 jest.mock('react-native/Libraries/vendor/emitter/EventEmitter', () =>
   require('node:events'),
@@ -40,6 +45,8 @@ function setStatus(authorizationStatus: number) {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  nativeSystem.moveAlert.mockResolvedValue(ok());
+  setZone('UTC');
   jest.spyOn(Date, 'now').mockReturnValue(NOW);
   setStatus(1);
 });
@@ -71,6 +78,31 @@ describe('alerts', () => {
       );
       const [, trigger] = native.createTriggerNotification.mock.calls[0];
       expect(trigger.timestamp).toBe(Date.parse(`2027-01-07T${set}Z`));
+    },
+  );
+
+  test.each([
+    ['01:55 EDT', 'America/New_York', '2027-11-07T05:55Z', 0],
+    ['01:15 EST (T7)', 'America/New_York', '2027-11-07T06:15Z', 60],
+    ['02:00 EST', 'America/New_York', '2027-11-07T07:00Z', 0],
+    ['03:15 EDT', 'America/New_York', '2027-03-14T07:15Z', 0],
+    ['the second 01:45', 'Australia/Lord_Howe', '2027-04-03T15:15Z', 30],
+  ])(
+    'one for %s in %s gets a reading that is still to come, then its instant',
+    async (_reading, zone, end, minutesLater) => {
+      const endsAt = Date.parse(end);
+      setZone(zone);
+      Date.now.mockReturnValue(endsAt - 25 * 60_000);
+      await notifier.schedule('s1', endsAt, 'Done.');
+      const created = native.createTriggerNotification.mock;
+      const moved = nativeSystem.moveAlert.mock;
+      expect(created.calls[0][1].timestamp).toBe(
+        endsAt + minutesLater * 60_000,
+      );
+      expect(moved.calls).toEqual([['s1', endsAt]]);
+      expect(moved.invocationCallOrder[0]).toBeGreaterThan(
+        created.invocationCallOrder[0],
+      );
     },
   );
 

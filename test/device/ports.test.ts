@@ -9,8 +9,7 @@ import { addDays } from '../../src/domain/days';
 import { createServices } from '../../src/services/createServices';
 import { takeSnapshot } from '../../src/services/widgets/takeSnapshot';
 import { createSqlite, driverFor } from '../support/sqlite';
-import { TestClock } from '../support/TestClock';
-import { failed, nativeSystem, ok, signals } from './support/native';
+import { failed, ok, setZone, signals } from './support/native';
 
 jest.mock('@op-engineering/op-sqlite', () => ({ open: jest.fn() }));
 jest.mock('@react-native-async-storage/async-storage', () => ({
@@ -50,11 +49,6 @@ async function standInForOpSqlite(beforeStatement: (sql: string) => void) {
   };
   open.mockReturnValue(db);
   return db;
-}
-
-function setZone(zone: string) {
-  const clock = new TestClock(undefined, zone);
-  nativeSystem.utcOffsetMin.mockImplementation(at => clock.utcOffsetMin(at));
 }
 
 beforeEach(() => setZone('UTC'));

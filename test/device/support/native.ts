@@ -1,4 +1,5 @@
 import { Emitter } from '../../../src/domain/emitter';
+import { TestClock } from '../../support/TestClock';
 
 export const failure = (code: string, details = {}) => ({
   code,
@@ -17,5 +18,11 @@ export const signals = new Emitter<string>();
 /** Stands in for the NativeFurrowSystem module. */
 export const nativeSystem = {
   utcOffsetMin: jest.fn(),
+  moveAlert: jest.fn(),
   onSignal: listener => ({ remove: signals.subscribe(listener) }),
 };
+
+export function setZone(zone: string) {
+  const clock = new TestClock(undefined, zone);
+  nativeSystem.utcOffsetMin.mockImplementation(at => clock.utcOffsetMin(at));
+}
