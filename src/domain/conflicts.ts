@@ -10,7 +10,7 @@ export const hasSameText = (a: NoteText, b: Partial<NoteText>): boolean =>
  * Keeps a displaced version's text as a note that every device makes alike,
  * stamps included. The copy of a deleted version is deleted too.
  */
-export function conflictCopyOf(loser: Note): Note {
+function conflictCopyOf(loser: Note): Note {
   const id = derivedId('conflict', loser.id, loser.writerId, loser.updatedAt);
   const stamp = { updatedAt: LOWEST_STAMP, writerId: loser.writerId };
   return {

@@ -9,3 +9,23 @@ export function createQueue(): Queue {
     return result;
   };
 }
+
+/** Runs the job once for all the calls made before it starts, and never twice at a time. */
+export function coalesced(
+  job: () => Promise<void>,
+  enqueue: Queue = createQueue(),
+): () => Promise<void> {
+  let waiting: Promise<void> | null = null;
+  return () =>
+    (waiting ??= enqueue(() => {
+      waiting = null;
+      return job();
+    }));
+}
+
+/** As `coalesced`, for a job whose failure is only logged, since the next call does it again. */
+export const bestEffort = (
+  job: () => Promise<void>,
+  failure: string,
+): (() => Promise<void>) =>
+  coalesced(() => job().catch(error => console.warn(failure, error)));

@@ -202,7 +202,14 @@ export function transition(
         ? state
         : offer(state, state.phase === 'focus' ? 'shortBreak' : 'focus', now);
     case 'choose':
-      return { ...state, ...action.target };
+      return {
+        ...state,
+        ...action.target,
+        noteOfferedFor:
+          action.target.projectId === state.projectId
+            ? state.noteOfferedFor
+            : null,
+      };
     case 'focusOn':
       return focusOn(state, action.target, context);
     case 'closeNoteOffer':

@@ -13,6 +13,6 @@ export async function reorder(
   afterId: string | null,
 ): Promise<void> {
   await writer.place(
-    placeAfter(await listSiblings(writer.db, kind, id), id, afterId),
+    placeAfter(await listSiblings(writer.db, kind, id, afterId), id, afterId),
   );
 }

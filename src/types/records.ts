@@ -9,7 +9,7 @@ export const keepingUnknown = <T extends z.ZodObject>(schema: T): T =>
   schema.loose() as T;
 
 /** What orders two versions of a record. */
-export const stampSchema = z.object({
+const stampSchema = z.object({
   updatedAt: instant,
   writerId: z.string(),
 });
@@ -76,7 +76,7 @@ export const stepSchema = childSchema.extend({
 });
 export type Step = z.infer<typeof stepSchema>;
 
-export const noteTextSchema = z.object({
+const noteTextSchema = z.object({
   title: fields.noteTitle,
   body: fields.noteBody,
 });
@@ -159,7 +159,6 @@ export type FocusSession = z.infer<typeof sessionSchema>;
  * `sortIndex` and syncs apart from it, so a reorder cannot undo an edit.
  */
 export const positionSchema = versionSchema.extend({ sortIndex: z.int() });
-export type Position = z.infer<typeof positionSchema>;
 
 /** All that is left of a record once its deletion has been purged. */
 export const markerSchema = versionSchema.extend({

@@ -16,7 +16,7 @@ function inRange(name: NumberSettingName): z.ZodInt {
   return z.int(message).min(min, message).max(max, message);
 }
 
-export const DASHBOARD_CARD_TYPES = [
+const DASHBOARD_CARD_TYPES = [
   'todayTodos',
   'activeProjects',
   'focusToday',

@@ -17,6 +17,10 @@ test.each([
   ['Call May tomorrow', 'Call May', '2027-01-08'],
   ['Call May friday', 'Call May', '2027-01-08'],
   ['Read chapter 5 monday', 'Read chapter 5', '2027-01-11'],
+  ['Ship - friday', 'Ship', '2027-01-08'],
+  ['Slides for Monday', 'Slides for Monday', '2027-01-11'],
+  ['Gym tomorrow morning', 'Gym tomorrow morning', '2027-01-08'],
+  ['Report next week', 'Report', '2027-01-14'],
   ['Dentist friday at 3pm', 'Dentist friday at 3pm', '2027-01-08'],
 ])('%j becomes %j, due %s', (typed, title, dueDate) => {
   expect(findTrailingDate(typed, THURSDAY)).toEqual({ title, dueDate });
@@ -36,6 +40,14 @@ test.each([
   'Review last week',
   'Ship 1.2.27',
   'Call at 5pm',
+  'Plan the week',
+  'Word of the day',
+  'Run twice a week',
+  'Learn 3D',
+  'Charger 65W',
+  'Book hotel 2 days',
+  'Water plants every monday',
+  'Notes from January 3',
 ])('%j stays as typed', typed => {
   expect(findTrailingDate(typed, THURSDAY)).toBeNull();
 });

@@ -102,6 +102,17 @@ test('any series of moves gives the order that an array would', async () => {
   );
 });
 
+test('a move writes one position, also beside a done todo in the same place', async () => {
+  const device = await TestDevice.start();
+  const { todos } = device.app;
+  const { projectId, todoIds } = await device.addProject('List', numbered(5));
+  await todos.add(projectId, [{ id: 'b', title: 'Done' }]);
+  await todos.setDone('b', true);
+  await todos.add(projectId, [{ id: 'a', title: 'Open' }]);
+  await todos.reorder(todoIds[1], 'a');
+  expect(await device.all('position')).toHaveLength(1);
+});
+
 describe('a repeat', () => {
   async function repeating(
     dueDate,
@@ -148,6 +159,36 @@ describe('a repeat', () => {
     expect(await open()).toMatchObject([{ dueDate: '2027-11-08' }]);
   });
 
+  test('saved unchanged in February still means the 31st', async () => {
+    const { todos, id, open } = await repeating('2027-01-31', {
+      unit: 'month',
+    });
+    await todos.setDone(id, true);
+    const [february] = await open();
+    await todos.setRepeat(february.id, {
+      unit: 'month',
+      interval: 1,
+      weekdays: [],
+    });
+    await todos.setDone(february.id, true);
+    expect(await open()).toMatchObject([{ dueDate: '2027-03-31' }]);
+  });
+
+  test('ticked again brings a deleted next one back with its edits', async () => {
+    const { device, todos, id, open } = await repeating('2027-01-07', {
+      unit: 'day',
+    });
+    await todos.setDone(id, true);
+    const [next] = await open();
+    await device.app.steps.add(next.id, 'Feed too');
+    await device.app.trash.remove('todo', next.id);
+    await todos.setDone(id, false);
+    await todos.setDone(id, true);
+    expect(await device.live('step')).toMatchObject([
+      { title: 'Feed too', todoId: next.id },
+    ]);
+  });
+
   test('finished late skips the days that were missed', async () => {
     const { todos, id, open } = await repeating(
       '2027-01-04',
@@ -163,6 +204,7 @@ describe('a repeat', () => {
       unit: 'day',
     });
     await todos.setDone(id, true);
+    await todos.rename(id, 'Water well');
     await todos.setDone(id, false);
     expect(await open()).toMatchObject([{ id }]);
     expect((await device.app.trash.list(10)).items).toEqual([]);

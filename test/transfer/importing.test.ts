@@ -2,8 +2,8 @@ import { todoNoteId } from '../../src/domain/ids';
 import {
   importRecords,
   previewImport,
-  undoImport,
 } from '../../src/services/transfer/importing';
+import { undoImport } from '../../src/services/transfer/undoImport';
 import { TestDevice } from '../support/TestDevice';
 import { everything, failAt, liveTitles } from './device';
 import {
@@ -95,7 +95,7 @@ test('a failed or cancelled import adds nothing', async () => {
 });
 
 describe('Undo', () => {
-  test('takes back only the import, keeps it out of Recently Deleted, and it can be imported again', async () => {
+  test('takes back only the import, lists just its project as deleted, and it can be imported again', async () => {
     await device.addProject('Launch', ['Mine']);
     for (let round = 0; round < 2; round++) {
       expect((await previewImport(app, shed())).added).toEqual(SHED_COUNTS);
@@ -111,7 +111,10 @@ describe('Undo', () => {
         'Launch',
         'Mine',
       ]);
-      expect((await app.trash.list(10)).items).toEqual([]);
+      expect((await app.trash.list(10)).items).toMatchObject([
+        { title: 'Garden' },
+      ]);
+      device.clock.advance({ minutes: 1 });
     }
   });
 
@@ -132,6 +135,7 @@ describe('Undo', () => {
     const [{ id }] = await device.live('project');
     await app.todos.add(id, [{ title: 'Mine' }]);
     await app.trash.remove('project', id);
+    device.clock.advance({ minutes: 1 });
 
     const receipt = await importRecords(app, shed());
     expect(await app.projects.detail(id)).toMatchObject({

@@ -5,6 +5,7 @@ import {
   eq,
   gt,
   gte,
+  isNotNull,
   isNull,
   lt,
   lte,
@@ -142,4 +143,16 @@ export const findOverdueTodos = (db: Db, today: Day): Promise<Todo[]> =>
     db,
     'todo',
     and(isLive, isOpen, lt(todos.dueDate, today), inActiveProject),
+  );
+
+export const findCompletedRepeats = (db: Db, ids: string[]): Promise<Todo[]> =>
+  findRecords(
+    db,
+    'todo',
+    and(
+      isAnyOf(todos.id, ids),
+      isLive,
+      sql`+done = 1`,
+      isNotNull(todos.repeat),
+    ),
   );

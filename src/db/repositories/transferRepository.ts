@@ -1,12 +1,4 @@
-import {
-  and,
-  between,
-  eq,
-  getTableColumns,
-  gt,
-  isNull,
-  sql,
-} from 'drizzle-orm';
+import { and, between, eq, getTableColumns, gt, or, sql } from 'drizzle-orm';
 import type { TimesheetRow } from '../../domain/export/timesheet';
 import type { Day } from '../../types/fields';
 import { isAnyOf } from '../bulk';
@@ -49,25 +41,25 @@ export async function recordsAfter<K extends RecordKind>(
   return rows as RecordOf<K>[];
 }
 
-/** Those of these records that a live record belongs to, by its `projectId` or `todoId`. */
-export async function idsInUse(
+/** Those of these records that hold a live one written after them, by its `projectId` or `todoId`. */
+export async function idsAddedTo(
   db: Db,
   kind: RecordKind,
   ids: string[],
-): Promise<Set<unknown>> {
-  const used = new Set<unknown>();
-  for (const childKind of RECORD_KINDS) {
-    const { table } = recordKinds[childKind];
-    const parent = getTableColumns(table)[`${kind}Id`];
-    if (parent) {
-      const rows = await db
-        .selectDistinct({ parent })
-        .from(table)
-        .where(and(isAnyOf(parent, ids), isNull(table.deletedAt)));
-      rows.forEach(row => used.add(row.parent));
-    }
-  }
-  return used;
+): Promise<Set<string>> {
+  const link = `${kind}Id`;
+  const holdsLater = RECORD_KINDS.map(child => recordKinds[child].table)
+    .filter(table => link in table)
+    .map(
+      table => sql`exists (
+      select 1 from ${table} child
+      where child.${sql.raw(link)} = parent.id and child.deletedAt is null
+        and (child.updatedAt > parent.updatedAt or child.writerId != parent.writerId))`,
+    );
+  const rows = await db.values<[string]>(sql`
+    select id from ${recordKinds[kind].table} parent
+    where ${isAnyOf(sql`id`, ids)} and ${or(sql`false`, ...holdsLater)}`);
+  return new Set(rows.flat());
 }
 
 export interface TimesheetFilter {

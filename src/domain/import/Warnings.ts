@@ -3,7 +3,8 @@ import { firstLine, splitText } from '../text';
 const MOST_EXAMPLES = 3;
 const EXAMPLE_LENGTH = 40;
 
-export const SECTIONS = 'Sections are left out, though their tasks are kept';
+export const SECTIONS_LEFT_OUT =
+  'Sections are left out, though their tasks are kept';
 export const SHIFTED_ROWS =
   'A stray comma or quotation mark has shifted these rows, so their other text is in the note';
 

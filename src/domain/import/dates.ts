@@ -21,16 +21,6 @@ export interface ReadDate {
   isRelative?: boolean;
 }
 
-export function remembering<T>(work: (key: string) => T): (key: string) => T {
-  const known = new Map<string, T>();
-  return key => {
-    if (!known.has(key)) {
-      known.set(key, work(key));
-    }
-    return known.get(key) as T;
-  };
-}
-
 function validDay(
   ...parts: (string | number | null | undefined)[]
 ): Day | null {

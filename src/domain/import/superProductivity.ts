@@ -17,7 +17,7 @@ import {
   type SourceTask,
 } from './shape';
 import * as state from './superProductivityState';
-import { SECTIONS } from './Warnings';
+import { SECTIONS_LEFT_OUT } from './Warnings';
 
 const INBOX_ID = 'INBOX_PROJECT';
 /** Marks a task as planned for today; the user never gave it. */
@@ -254,7 +254,7 @@ export function readSuperProductivity(
     );
   }
   entitiesOf([data.section], state.sectionSchema, warnings).forEach(
-    ({ title }) => warnings.add(SECTIONS, title),
+    ({ title }) => warnings.add(SECTIONS_LEFT_OUT, title),
   );
   return {
     name: 'Super Productivity',

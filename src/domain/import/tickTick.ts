@@ -1,6 +1,7 @@
+import { memoize } from 'es-toolkit/function';
 import type { Day } from '../../types/fields';
 import { addDays, dayAt, startOfDay } from '../days';
-import { accountFor, calendarOf, dateOf, remembering } from './dates';
+import { accountFor, calendarOf, dateOf } from './dates';
 import { keyword } from './fileText';
 import { refuseTooMany } from './limits';
 import { repeatInRule } from './repeats';
@@ -18,7 +19,7 @@ import {
   type Row,
   type Table,
 } from './table';
-import { SECTIONS, SHIFTED_ROWS } from './Warnings';
+import { SECTIONS_LEFT_OUT, SHIFTED_ROWS } from './Warnings';
 
 const STATES: Record<number, SourceTask['state']> = {
   [-1]: 'abandoned',
@@ -140,7 +141,7 @@ export function readTickTick(
 ): Source {
   const { warnings } = context;
   const projects: SourceProject[] = [];
-  const projectNamed = remembering(name => {
+  const projectNamed = memoize((name: string) => {
     const project = emptyProject(name);
     projects.push(project);
     return project;
@@ -199,6 +200,6 @@ export function readTickTick(
   byId.delete('');
   parentIds.forEach((id, task) => (task.parent = byId.get(id)));
   sections.delete('');
-  sections.forEach(section => warnings.add(SECTIONS, section));
+  sections.forEach(section => warnings.add(SECTIONS_LEFT_OUT, section));
   return { name: 'TickTick', projects };
 }

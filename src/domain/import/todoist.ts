@@ -1,11 +1,6 @@
+import { memoize } from 'es-toolkit/function';
 import * as z from 'zod';
-import {
-  accountFor,
-  monthTranslator,
-  readDate,
-  remembering,
-  type ReadDate,
-} from './dates';
+import { accountFor, monthTranslator, readDate, type ReadDate } from './dates';
 import { baseName, keyword, tidy } from './fileText';
 import { AT_A_TIME, repeatInWords } from './repeats';
 import {
@@ -24,7 +19,7 @@ import {
   type Row,
   type Table,
 } from './table';
-import { SECTIONS, SHIFTED_ROWS } from './Warnings';
+import { SECTIONS_LEFT_OUT, SHIFTED_ROWS } from './Warnings';
 
 const LOWEST_PRIORITY = 4;
 const HEADING_MARK = '* ';
@@ -101,9 +96,9 @@ type Scheduler = (task: SourceTask, row: Row) => void;
 /** Reads DATE and DEADLINE. Free text is slow to read, and a file repeats most of it. */
 function createScheduler(context: ReadContext): Scheduler {
   const { today, warnings } = context;
-  const translator = remembering(monthTranslator);
-  const dateIn = remembering(text => readDate(text, today));
-  const repeatIn = remembering(text => repeatInWords(text, today));
+  const translator = memoize(monthTranslator);
+  const dateIn = memoize((text: string) => readDate(text, today));
+  const repeatIn = memoize((text: string) => repeatInWords(text, today));
 
   return (task, row) => {
     const read = (column: string, label: string): ReadDate | null => {
@@ -188,7 +183,7 @@ function readProject(
     } else {
       above = undefined;
       heading = title.startsWith(HEADING_MARK) ? title.slice(2) : title;
-      warnings.add(SECTIONS, heading);
+      warnings.add(SECTIONS_LEFT_OUT, heading);
     }
   };
 

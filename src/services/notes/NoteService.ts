@@ -4,6 +4,7 @@ import {
   getLiveRecord,
   getRecords,
 } from '../../db/repositories/recordRepository';
+import type { Writer } from '../../db/Writer';
 import { hasSameText } from '../../domain/conflicts';
 import { draftNote, LIVE } from '../../domain/drafts';
 import { isBlankNote, splitNote } from '../../domain/notes';
@@ -19,6 +20,16 @@ export interface SavedNote {
   parts: Note[];
   /** Whether a version that arrived meanwhile was kept as a conflict copy. */
   keptCopy: boolean;
+}
+
+/** A todo may have moved since its note's editor opened. */
+async function homeOf(
+  { db }: Writer,
+  address: NoteAddress,
+): Promise<NoteAddress> {
+  const todo =
+    address.todoId && (await getLiveRecord(db, 'todo', address.todoId));
+  return todo ? { ...address, projectId: todo.projectId } : address;
 }
 
 export class NoteService {
@@ -50,7 +61,7 @@ export class NoteService {
       const editedAt = writer.now;
       const note = current
         ? { ...current, ...first, ...LIVE, editedAt }
-        : draftNote({ ...address, ...first, editedAt });
+        : draftNote({ ...(await homeOf(writer, address)), ...first, editedAt });
       const sequels = rest.map(part =>
         draftNote({ ...part, projectId: note.projectId, editedAt }),
       );

@@ -58,7 +58,12 @@ export class GuardedStore implements SyncStore {
       }, this.patienceMs[call]);
     });
     try {
-      return await Promise.race([send(), timeout]);
+      const sentAt = this.ports.clock.now();
+      const answer = await Promise.race([send(), timeout]);
+      if (this.ports.clock.now() - sentAt < SHORTEST_PATIENCE_MS / 2) {
+        this.patienceMs[call] = SHORTEST_PATIENCE_MS;
+      }
+      return answer;
     } catch (error) {
       if (error instanceof SyncStoreError) {
         this.heed(error);

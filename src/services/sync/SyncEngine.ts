@@ -34,7 +34,7 @@ export class SyncEngine {
   constructor(
     private readonly records: RecordStore,
     private readonly settings: SettingsService,
-    ports: Pick<Ports, 'syncStore' | 'clock'>,
+    private readonly ports: Pick<Ports, 'syncStore' | 'clock'>,
   ) {
     this.store = new GuardedStore(ports);
     this.inbox = new Inbox(records, settings);
@@ -52,7 +52,7 @@ export class SyncEngine {
     let storeId: string;
     try {
       storeId = await this.pull();
-      await settleOrphans(this.records);
+      await settleOrphans(this.records, this.ports.clock);
     } finally {
       // Deleted things must also go from a device that never reaches iCloud.
       await purgeExpired(this.records);

@@ -7,7 +7,7 @@ import {
 import { countUnsent } from '../../db/repositories/versionRepository';
 import { MINUTE_MS } from '../../domain/days';
 import { Watched } from '../../domain/emitter';
-import { createQueue } from '../../domain/queue';
+import { coalesced, createQueue } from '../../domain/queue';
 import type { Ports } from '../../ports/Ports';
 import { SyncStoreError, type PauseReason } from '../../ports/SyncStore';
 import type { Instant } from '../../types/fields';
@@ -55,7 +55,7 @@ export class SyncService {
     unreadable: 0,
   });
   private readonly lock = createQueue();
-  private nextCycle?: Promise<void>;
+
   private failures = 0;
   private isStarted = false;
   private editTimer?: ReturnType<typeof setTimeout>;
@@ -86,13 +86,7 @@ export class SyncService {
   }
 
   /** Ends with a cycle that began after this call. A failure shows in `state`. */
-  syncNow(): Promise<void> {
-    this.nextCycle ??= this.lock(() => {
-      this.nextCycle = undefined;
-      return this.runCycle();
-    });
-    return this.nextCycle;
-  }
+  readonly syncNow = coalesced(() => this.runCycle(), this.lock);
 
   /** The user's consent to upload this device's data to the iCloud that is there now. */
   async agreeToUpload(): Promise<void> {

@@ -6,6 +6,8 @@ import {
   type Unchecked,
 } from '../../db/repositories/syncRepository';
 import type { Writer } from '../../db/Writer';
+import type { TimeZone } from '../../ports/Clock';
+import { resumeRepeats } from '../todos/repeats';
 import {
   deleteOrphans,
   restoreProjectContents,
@@ -20,7 +22,11 @@ const restoreContents = {
   todo: restoreTodoContents,
 };
 
-async function checkBatch(writer: Writer, onlyKind?: string): Promise<number> {
+async function checkBatch(
+  writer: Writer,
+  zone: TimeZone,
+  onlyKind?: string,
+): Promise<number> {
   const taken = await takeUnchecked(writer.db, BATCH_SIZE, onlyKind);
   const forThose = async (
     matches: (record: Unchecked) => boolean,
@@ -50,6 +56,10 @@ async function checkBatch(writer: Writer, onlyKind?: string): Promise<number> {
       ids => restoreContents[parent](writer, ids),
     );
   }
+  await forThose(
+    ({ kind, deletedAt }) => kind === 'todo' && deletedAt === null,
+    ids => resumeRepeats(writer, ids, zone),
+  );
   return taken.length;
 }
 
@@ -57,7 +67,10 @@ async function checkBatch(writer: Writer, onlyKind?: string): Promise<number> {
  * Makes contents follow their parents: deleted with a deleted one, back with a
  * live one. Only a complete pull shows which a parent is.
  */
-export async function settleOrphans(records: RecordStore): Promise<void> {
+export async function settleOrphans(
+  records: RecordStore,
+  zone: TimeZone,
+): Promise<void> {
   if (!(await records.read(hasUnchecked))) {
     return;
   }
@@ -65,7 +78,9 @@ export async function settleOrphans(records: RecordStore): Promise<void> {
   for (const onlyKind of ['project', undefined]) {
     let checked: number;
     do {
-      checked = await records.write(writer => checkBatch(writer, onlyKind));
+      checked = await records.write(writer =>
+        checkBatch(writer, zone, onlyKind),
+      );
     } while (checked === BATCH_SIZE);
   }
   // The rest have not arrived, and are checked when they do.

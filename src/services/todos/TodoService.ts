@@ -80,9 +80,16 @@ export class TodoService {
   setRepeat(id: string, rule: Omit<Repeat, 'anchor'> | null): Promise<void> {
     return this.records.write(async writer => {
       const todo = await writer.require('todo', id);
-      const anchor = todo.dueDate ?? dayAt(writer.now, this.clock);
+      const { repeat } = todo;
+      const dueDate = todo.dueDate ?? dayAt(writer.now, this.clock);
+      const anchor =
+        repeat &&
+        repeat.unit === rule?.unit &&
+        repeat.interval === rule.interval
+          ? repeat.anchor
+          : dueDate;
       const changes = rule
-        ? { dueDate: anchor, repeat: { ...rule, anchor } }
+        ? { dueDate, repeat: { ...rule, anchor } }
         : { repeat: null };
       await writer.save('todo', [{ ...todo, ...changes }]);
     });

@@ -1,19 +1,31 @@
-import { getLiveRecord } from '../../db/repositories/recordRepository';
+import {
+  getLiveRecord,
+  getRecords,
+} from '../../db/repositories/recordRepository';
 import { hasSessions } from '../../db/repositories/sessionRepository';
 import { listSteps } from '../../db/repositories/stepRepository';
+import { findCompletedRepeats } from '../../db/repositories/todoRepository';
+import { getVersions } from '../../db/repositories/versionRepository';
 import type { Writer } from '../../db/Writer';
 import { dayAt } from '../../domain/days';
-import { draftNote, draftStep, draftTodo } from '../../domain/drafts';
+import { draftNote, draftStep, draftTodo, LIVE } from '../../domain/drafts';
 import { derivedId, todoNoteId } from '../../domain/ids';
+import { LOWEST_STAMP } from '../../domain/versions';
 import type { TimeZone } from '../../ports/Clock';
 import type { Draft, Note, Step, Todo } from '../../types/records';
-import { withdraw, withdrawFormerContents } from '../trash/cascade';
+import {
+  restoreTodoContents,
+  withdraw,
+  withdrawFormerContents,
+} from '../trash/cascade';
 
 interface WholeTodo {
   todo: Draft<Todo>;
   steps: Draft<Step>[];
   note: Draft<Note> | null;
 }
+
+const nextIdOf = ({ id }: { id: string }): string => derivedId('repeat', id);
 
 async function readWhole({ db }: Writer, todo: Todo): Promise<WholeTodo> {
   return {
@@ -45,7 +57,7 @@ async function planNext(
     return null;
   }
 
-  const todoId = derivedId('repeat', completed.id);
+  const todoId = nextIdOf(completed);
   const { steps, note } = await readWhole(writer, completed);
   return {
     todo: draftTodo({
@@ -58,7 +70,7 @@ async function planNext(
     }),
     steps: steps.map(step =>
       draftStep({
-        id: derivedId('repeat', step.id),
+        id: nextIdOf(step),
         todoId,
         title: step.title,
         sortIndex: step.sortIndex,
@@ -93,12 +105,42 @@ export async function makeNextRepeat(
   zone: TimeZone,
 ): Promise<void> {
   const next = await planNext(writer, completed, zone);
-  if (next && (await writer.saveDerived('todo', [next.todo])).length > 0) {
+  if (!next) {
+    return;
+  }
+  const [made] = await getRecords(writer.db, 'todo', [next.todo.id]);
+  if (made?.deletedAt && made.deletedWith !== made.id) {
+    // It is in Recently Deleted, perhaps with edits.
+    await writer.save('todo', [
+      { ...made, ...LIVE, projectId: completed.projectId },
+    ]);
+    await restoreTodoContents(writer, [made.id]);
+  } else if ((await writer.saveDerived('todo', [next.todo])).length > 0) {
     await writer.saveDerived('step', next.steps);
     await writer.saveDerived('note', next.note ? [next.note] : []);
     await withdrawFormerContents(writer, next.todo.id);
   }
 }
+
+/** Makes the next one again where one device took it back and another's tick stands. */
+export async function resumeRepeats(
+  writer: Writer,
+  todoIds: string[],
+  zone: TimeZone,
+): Promise<void> {
+  const completed = await findCompletedRepeats(writer.db, todoIds);
+  const entries = await getVersions(writer.db, 'todo', completed.map(nextIdOf));
+  for (const todo of completed) {
+    if (entries.get(nextIdOf(todo))?.deletedWith === nextIdOf(todo)) {
+      await makeNextRepeat(writer, todo, zone);
+    }
+  }
+}
+
+const isAsMade = ({ todo, steps, note }: WholeTodo): boolean =>
+  [todo, ...steps, note ?? todo].every(
+    part => 'updatedAt' in part && part.updatedAt === LOWEST_STAMP,
+  );
 
 /** Removes the next todo, unless it has been changed or worked on. */
 export async function takeBackNextRepeat(
@@ -109,9 +151,10 @@ export async function takeBackNextRepeat(
   const planned = await planNext(writer, completed, zone);
   const next =
     planned && (await getLiveRecord(writer.db, 'todo', planned.todo.id));
+  const whole = next && (await readWhole(writer, next));
   if (
-    next &&
-    whatUserSees(await readWhole(writer, next)) === whatUserSees(planned) &&
+    whole &&
+    (isAsMade(whole) || whatUserSees(whole) === whatUserSees(planned)) &&
     !(await hasSessions(writer.db, next.id))
   ) {
     await withdraw(writer, 'todo', next);

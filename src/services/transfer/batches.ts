@@ -45,14 +45,16 @@ export const idsOf = (records: readonly { id: string }[]): string[] =>
 
 export type Counts = Partial<Record<ChangedKind, number>>;
 
-/** Counts records as the user does, to whom a todo's note is part of the todo. */
+/** Counts records as the user does, to whom a todo's note is part of the todo and a break is no session. */
 export function tally(
   counts: Counts,
   kind: ChangedKind,
   records: readonly object[],
 ): void {
   const { length } = records.filter(
-    record => !(kind === 'note' && 'todoId' in record && record.todoId),
+    record =>
+      !(kind === 'note' && 'todoId' in record && record.todoId) &&
+      !('phase' in record && record.phase !== 'focus'),
   );
   if (length > 0) {
     counts[kind] = (counts[kind] ?? 0) + length;

@@ -1,13 +1,9 @@
 import { partition } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
 import type { RecordOf } from '../../db/recordKinds';
 import { firstProjectIndex } from '../../db/repositories/projectRepository';
-import { getRecords } from '../../db/repositories/recordRepository';
-import { idsInUse } from '../../db/repositories/transferRepository';
 import { getVersions } from '../../db/repositories/versionRepository';
 import type { DraftOf, Writer } from '../../db/Writer';
 import { recordCount, type Imported } from '../../domain/import/shape';
-import { isSameVersion } from '../../domain/versions';
 import type { Stamp } from '../../types/records';
 import type { Services } from '../createServices';
 import {
@@ -24,10 +20,10 @@ import {
   IMPORTED_KINDS,
   type ImportedKind,
 } from './importDrafts';
-import { cascadeOf, revive } from './revive';
+import { revive, reviveContents } from './revive';
 
-/** Deleted as of then, an undone import stays out of Recently Deleted and goes at the next purge. */
-const LONG_AGO = Date.UTC(2000, 0);
+/** Deleted as of then, what an undone import added stays out of Recently Deleted and goes at the next purge. */
+export const LONG_AGO = Date.UTC(2000, 0);
 
 interface WrittenBatch<K extends ImportedKind = ImportedKind> {
   kind: K;
@@ -73,6 +69,7 @@ async function importBatch<K extends ImportedKind>(
     ({ id }) => known.has(id),
   );
   const { written, replaced } = await revive(writer, kind, deleted);
+  await reviveContents(writer, kind, idsOf(deleted));
   written.push(...(await writer.saveDerived(kind, missing)));
   return {
     kind,
@@ -107,54 +104,4 @@ export const importRecords = (
       }
     }
     return receipt;
-  });
-
-/** Returns how many of its records stay. */
-async function undoBatch<K extends ImportedKind>(
-  writer: Writer,
-  { kind, stamps, fromTrash }: WrittenBatch<K>,
-): Promise<number> {
-  const current = await getRecords(writer.db, kind, [...stamps.keys()]);
-  const live = current.filter(record => record.deletedAt === null);
-  const untouched = new Map(
-    live
-      .filter(record => isSameVersion(record, stamps.get(record.id) as Stamp))
-      .map(record => [record.id, record]),
-  );
-
-  const returning = fromTrash.filter(record => untouched.delete(record.id));
-  if (returning.length > 0) {
-    await writer.save(kind, returning);
-    await cascadeOf(kind)?.remove?.(writer, idsOf(returning));
-  }
-
-  const inUse = await idsInUse(writer.db, kind, [...untouched.keys()]);
-  const leaving = [...untouched.values()].filter(({ id }) => !inUse.has(id));
-  await writer.save(
-    kind,
-    leaving.map(record => ({ ...record, deletedAt: LONG_AGO })),
-  );
-  return live.length - returning.length - leaving.length;
-}
-
-/**
- * Takes back what an import added. Whatever has been changed or added to since
- * stays, in its todo and project. Tells whether anything did.
- */
-export const undoImport = (
-  { records }: Services,
-  receipt: Receipt,
-  progress: Progress = unwatched,
-): Promise<{ keptChanges: boolean }> =>
-  records.write(async writer => {
-    const advance = progressThrough(
-      sumBy(receipt, batch => batch.stamps.size),
-      progress,
-    );
-    let kept = 0;
-    for (const batch of [...receipt].reverse()) {
-      kept += await undoBatch(writer, batch);
-      advance(batch.stamps.size);
-    }
-    return { keptChanges: kept > 0 };
   });

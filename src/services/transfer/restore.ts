@@ -1,5 +1,6 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy, keyBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
+import { pick } from 'es-toolkit/object';
 import type { Db } from '../../db/database';
 import {
   RECORD_KINDS,
@@ -9,6 +10,7 @@ import {
 import { getRecords } from '../../db/repositories/recordRepository';
 import { getVersions } from '../../db/repositories/versionRepository';
 import type { Writer } from '../../db/Writer';
+import { LIVE } from '../../domain/drafts';
 import { isNewer, isSameVersion } from '../../domain/versions';
 import type { Version } from '../../types/records';
 import type { Services } from '../createServices';
@@ -23,7 +25,7 @@ import {
   type Progress,
 } from './batches';
 import type { Backup } from './readBackup';
-import { revive } from './revive';
+import { revive, reviveContents } from './revive';
 
 /** How a backup's record stands to this device's version of it. */
 type Standing = 'missing' | 'deletedHere' | 'newer' | 'older' | 'settled';
@@ -108,11 +110,52 @@ export async function previewRestore(
   return preview;
 }
 
+type Owned = Version &
+  Partial<
+    Record<'projectId' | 'deletedProjectId' | 'deletedWith', string | null>
+  >;
+
+/** A row in Recently Deleted has the edits made since the backup, unless the app itself withdrew it. */
+function laterOf<T extends Owned>(backedUp: T, deleted?: T): T {
+  return !deleted ||
+    deleted.deletedWith === deleted.id ||
+    isNewer(backedUp, deleted)
+    ? backedUp
+    : // Only the backup's project is sure to be there.
+      {
+        ...deleted,
+        ...LIVE,
+        ...pick(backedUp, ['projectId', 'deletedProjectId']),
+      };
+}
+
+async function reviveLatest<K extends RecordKind>(
+  writer: Writer,
+  kind: K,
+  backedUp: RecordOf<K>[],
+): Promise<void> {
+  const rows = keyBy(
+    await getRecords(writer.db, kind, idsOf(backedUp)),
+    row => row.id as string,
+  );
+  const contests = backedUp.map(loser => ({
+    loser,
+    winner: laterOf(loser, rows[loser.id]),
+  }));
+  await writer.keepLosers(kind, contests);
+  await revive(
+    writer,
+    kind,
+    contests.map(({ winner }) => winner),
+  );
+}
+
+/** Returns the ids of those that were deleted here. */
 async function restoreBatch<K extends RecordKind>(
   writer: Writer,
   kind: K,
   batch: RecordOf<K>[],
-): Promise<void> {
+): Promise<string[]> {
   const { missing, deletedHere, newer, older } = await sortOut(
     writer.db,
     kind,
@@ -134,11 +177,14 @@ async function restoreBatch<K extends RecordKind>(
     );
   }
   await writer.put(kind, [...missing, ...newer], 'local');
-  await revive(writer, kind, deletedHere);
+  if (deletedHere.length > 0) {
+    await reviveLatest(writer, kind, deletedHere);
+  }
   if (kind === 'session') {
     // Their project may be deleted in the backup and live here.
     await relinkSessions(writer, idsOf(batch));
   }
+  return idsOf(deletedHere);
 }
 
 /** Merges a backup in. Its records keep their own stamps, so that they never beat a newer edit. */
@@ -147,11 +193,16 @@ export async function restoreBackup(
   backup: Backup,
   progress: Progress = unwatched,
 ): Promise<void> {
-  await records.write(writer =>
-    forEachBatch(backup, progress, (kind, batch) =>
-      restoreBatch(writer, kind, batch),
-    ),
-  );
+  await records.write(async writer => {
+    const revived: [RecordKind, string[]][] = [];
+    await forEachBatch(backup, progress, async (kind, batch) => {
+      revived.push([kind, await restoreBatch(writer, kind, batch)]);
+    });
+    // Last, or the fresh stamps of the contents would hide newer versions in the backup.
+    for (const [kind, ids] of revived) {
+      await reviveContents(writer, kind, ids);
+    }
+  });
   for (const setting of backup.settings) {
     await settings.merge(setting, 'local');
   }

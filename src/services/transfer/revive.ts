@@ -12,8 +12,7 @@ export const cascadeOf = (kind: RecordKind): (typeof cascades)['project'] =>
   kind === 'position' ? undefined : cascades[kind];
 
 /**
- * Writes drafts over their own deletions, stamped afresh. What was deleted
- * along with them returns too, as from Recently Deleted. `replaced` holds the
+ * Writes drafts over their own deletions, stamped afresh. `replaced` holds the
  * deleted rows that had not been purged yet.
  */
 export async function revive<K extends RecordKind>(
@@ -33,12 +32,19 @@ export async function revive<K extends RecordKind>(
       winner: byId.get(loser.id) as Partial<RecordOf<K>>,
     })),
   );
-  const written = await writer.save(kind, drafts);
+  return { written: await writer.save(kind, drafts), replaced };
+}
+
+/** Brings back what was deleted along with revived records, as Recently Deleted would. */
+export async function reviveContents(
+  writer: Writer,
+  kind: RecordKind,
+  revivedIds: string[],
+): Promise<void> {
   for (const ids of chunk(
-    idsOf(drafts),
+    revivedIds,
     kind === 'project' ? PROJECTS_AT_ONCE : BATCH_RECORDS,
   )) {
     await cascadeOf(kind)?.restore(writer, ids);
   }
-  return { written, replaced };
 }

@@ -1,9 +1,9 @@
 import { PHASE_NAMES } from '../../constants/timer';
 import { getLiveRecord } from '../../db/repositories/recordRepository';
+import { bestEffort } from '../../domain/queue';
 import type { LiveActivityContent } from '../../ports/LiveActivity';
 import type { Unsubscribe } from '../../types/subscription';
 import type { Services } from '../createServices';
-import { coalesced } from './coalesced';
 
 async function currentContent({
   timer,
@@ -30,7 +30,7 @@ async function currentContent({
 export class LockScreenTimer {
   /** As JSON. Undefined when that is not known. */
   private shown?: string;
-  private readonly update = coalesced(
+  private readonly update = bestEffort(
     () => this.showCurrent(),
     'The Lock Screen timer was not updated.',
   );

@@ -1,6 +1,6 @@
+import { bestEffort } from '../../domain/queue';
 import type { Unsubscribe } from '../../types/subscription';
 import type { Services } from '../createServices';
-import { coalesced } from './coalesced';
 import { takeSnapshot } from './takeSnapshot';
 
 /** Long enough for the screens to finish reading, and for a run of edits to end. */
@@ -10,7 +10,7 @@ const QUIET_MS = 500;
 export class WidgetPublisher {
   private isInFront = true;
   private lull?: ReturnType<typeof setTimeout>;
-  private readonly publish = coalesced(
+  private readonly publish = bestEffort(
     async () =>
       this.services.ports.widgets.publish(await takeSnapshot(this.services)),
     'The widgets were not updated.',

@@ -1,9 +1,7 @@
 import { makeBackup } from '../../../src/services/transfer/backup';
-import {
-  importRecords,
-  undoImport,
-} from '../../../src/services/transfer/importing';
+import { importRecords } from '../../../src/services/transfer/importing';
 import { restoreBackup } from '../../../src/services/transfer/restore';
+import { undoImport } from '../../../src/services/transfer/undoImport';
 import { open } from '../../transfer/device';
 import { SUPER_TASKS, superJson } from '../../transfer/fixtures';
 
