@@ -24,7 +24,8 @@ body,
 #app {
   height: 100%;
   margin: 0;
-  overflow: clip;
+  /* An open sheet sets it to hidden, which a focus could still scroll. */
+  overflow: clip !important;
 }
 
 #app {

@@ -20,6 +20,10 @@
     contain: paint;
   }
 
+  body .alert {
+    right: 320px;
+  }
+
   body:has(.panel[data-size='tablet']) {
     width: min(1180px, 100vw - 332px);
   }

@@ -1,5 +1,5 @@
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
-import { StatusBar, useColorScheme, View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { COLORS } from '../constants/colors';
 import { PaneWidthContext } from '../hooks/useLayout';
@@ -16,7 +16,6 @@ export function AppWindow({ children }: { children: ReactNode }): ReactElement {
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={[layout.fill, { backgroundColor: COLORS[scheme].page }]}
     >
-      <StatusBar barStyle="light-content" />
       <PaneWidthContext value={width}>
         <SchemeContext value={scheme}>{children}</SchemeContext>
       </PaneWidthContext>

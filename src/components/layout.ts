@@ -5,6 +5,7 @@ import { SPACE, TOUCH_TARGET } from '../constants/tokens';
 export const layout = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1, minWidth: 0 },
+  untouchable: { pointerEvents: 'none' },
   hidden: { display: 'none' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   tightRow: { flexDirection: 'row', alignItems: 'center' },

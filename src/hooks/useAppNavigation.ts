@@ -20,7 +20,8 @@ export function useAppNavigation(): AppNavigation {
   return useMemo(
     () => ({
       navigate: navigation.navigate,
-      goBack: () => navigation.goBack(),
+      // A second tap may arrive from a screen that has just been left.
+      goBack: () => navigation.isFocused() && navigation.goBack(),
       openTab: tab => navigation.navigate(tab, { screen: 'Root', pop: true }),
       openProject: id =>
         navigation.navigate('Projects', {

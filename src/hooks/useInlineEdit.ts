@@ -33,6 +33,8 @@ export function useInlineEdit<T extends string | number>(
   );
   const [error, setError] = useState<string>();
   const isMounted = useRef(true);
+  // After a save, `stored` may lag behind it.
+  const hasSaved = useRef(false);
   const parsed = typed && schema.safeParse(typed.text);
   if (typed?.isSaved && parsed?.data === stored) {
     setTyped(null);
@@ -44,8 +46,9 @@ export function useInlineEdit<T extends string | number>(
     }
     try {
       const value = schema.parse(typed.text);
-      if (value !== stored) {
+      if (value !== stored || hasSaved.current) {
         await save(services, value);
+        hasSaved.current = true;
       }
       setTyped(latest =>
         latest === typed ? { ...typed, isSaved: true } : latest,

@@ -1,9 +1,40 @@
+import { debounce } from 'es-toolkit/function';
 import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import type { Services } from '../services/createServices';
 import type { DraftState, NoteDraft } from '../services/notes/NoteDraft';
 import type { NoteAddress } from '../services/notes/NoteService';
+import type { Unsubscribe } from '../types/subscription';
 import { showErrorToast } from './toast';
 import { useOnBackground } from './useAppState';
 import { useServices } from './useStore';
+
+const LULL_MS = 2000;
+
+/** Shows changes from elsewhere, but never between two keystrokes. */
+function followStore(
+  draft: NoteDraft,
+  records: Services['records'],
+): Unsubscribe {
+  let isTyping = false;
+  const afterLull = debounce(() => {
+    isTyping = false;
+    draft.refresh();
+  }, LULL_MS);
+  const stops = [
+    afterLull.cancel,
+    draft.state.subscribe(() => {
+      if (!draft.isSaved) {
+        isTyping = true;
+        afterLull();
+      }
+    }),
+    records.onChange(
+      ({ kinds }) => kinds.has('note') && !isTyping && draft.refresh(),
+    ),
+  ];
+  draft.refresh();
+  return () => stops.forEach(stop => stop());
+}
 
 /** Keeps a note open for typing while the component is mounted. */
 export function useNoteDraft(address: NoteAddress): [DraftState, NoteDraft] {
@@ -11,10 +42,7 @@ export function useNoteDraft(address: NoteAddress): [DraftState, NoteDraft] {
   const [draft] = useState(() => noteDrafts.open(address));
 
   useEffect(() => {
-    draft.refresh();
-    const unsubscribe = records.onChange(
-      ({ kinds }) => kinds.has('note') && draft.refresh(),
-    );
+    const unsubscribe = followStore(draft, records);
     return () => {
       unsubscribe();
       noteDrafts.close(draft).then(isSafe => {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { Page } from '../types/views';
 
-export const FIRST_PAGE = 30;
+const FIRST_PAGE = 30;
 
 export interface Paging {
   limit: number;

@@ -22,6 +22,20 @@ test('one tap focuses on a todo, which is extended, ticked and left off', async 
   await expect(app.role('checkbox', 'Order tiles')).toBeChecked();
 });
 
+test('a left-off line is not offered under another project', async ({
+  app,
+}) => {
+  await app.open({ sample: 'demo' });
+  await app.tap('Focus on Order tiles');
+  await app.moveClock(25);
+  await app.field('Where you left off').fill('Ring the shop');
+  await app.tap(/^Choose project/);
+  await app.finish('Thesis');
+  await expect(app.text(/^Section 2.3/)).toBeVisible();
+  await app.openProject('Kitchen');
+  await expect(app.text('Ring the shop')).toBeVisible();
+});
+
 test('the timer pauses from its bar and outlives the app', async ({
   app,
   page,

@@ -39,6 +39,26 @@ test('an open sheet follows a rotation with its typing', async ({
   await expect(app.field('Name')).toHaveValue('Garden');
 });
 
+test('a sheet closes by a swipe down or a tap outside', async ({
+  app,
+  page,
+}) => {
+  await app.open({ sample: 'demo' });
+  await app.tap('New todo');
+  await app.role('heading', 'New todo').hover();
+  await page.mouse.down();
+  await page.mouse.move(179, 840, { steps: 10 });
+  await page.mouse.up();
+  await app.sheetsClosed();
+
+  await app.tap('New todo');
+  await app.sheet('New todo').waitFor();
+  await expect(async () => {
+    await page.mouse.click(200, 20);
+    await expect(app.sheet('New todo')).toHaveCount(0, { timeout: 500 });
+  }).toPass();
+});
+
 test('the dashboard and statistics use two columns on an iPad', async ({
   app,
   page,
@@ -89,6 +109,10 @@ test('a wide window adds the panel, which sizes, fills and resets the app', asyn
   await app.open();
   await app.tap('Demo', /^Thesis/);
   await expect(app.button('Back')).toBeVisible();
+  await app.tap('Project menu');
+  await app.button('Edit').hover();
+  expect(await page.evaluate(() => document.body.scrollTop)).toBe(0);
+  await app.finish('Close');
   await app.tap('iPad');
   await expect(app.field('Search projects')).toBeVisible();
   await app.tap('Reset');

@@ -29,6 +29,7 @@ test('fast typing adds every todo, and an overlong one stays in the field', asyn
   await expect(page.getByRole('alert')).toHaveText(
     'Use 200 characters or fewer.',
   );
+  await app.tap('Back', /^Launch/);
   await expect(app.field('Add a todo')).toHaveValue('x'.repeat(201));
 });
 
@@ -54,11 +55,11 @@ test('a dismissed date stays as words, and a pasted list becomes todos', async (
   await app.field('Add a todo').fill('Watch Freaky Friday');
   await app.tap(/^Remove due date/);
   await app.page.keyboard.press('Enter');
-  await app.field('Add a todo').fill('- Cake\r\n\r\n- Candles\n');
+  await app.field('Add a todo').fill('- Cake\r\n\r\n- Plan Black Friday\n');
   await app.tap('Add 2 todos');
   await expect
     .poll(() => app.todoTitles())
-    .toEqual(['Cake', 'Candles', 'Watch Freaky Friday']);
+    .toEqual(['Cake', 'Plan Black Friday', 'Watch Freaky Friday']);
 });
 
 test('Today groups todos, moves the overdue, and rolls over at midnight', async ({

@@ -20,14 +20,21 @@ export function FieldError({
 interface FieldProps {
   label: string;
   error?: string;
+  /** The control says the label itself. */
+  isNamed?: boolean;
   children: ReactNode;
 }
 
 /** A control with its label above and its error below. */
-export function Field({ label, error, children }: FieldProps): ReactElement {
+export function Field({
+  label,
+  error,
+  isNamed,
+  children,
+}: FieldProps): ReactElement {
   return (
     <View style={styles.field}>
-      <Text variant="label" tone="muted" aria-hidden>
+      <Text variant="label" tone="muted" aria-hidden={isNamed}>
         {label}
       </Text>
       {children}

@@ -48,6 +48,8 @@ export function Input({
       aria-label={label}
       placeholderTextColor={useColors().muted}
       keyboardAppearance={useScheme()}
+      // A field that grows leaves it to the page to keep the caret above the keyboard.
+      scrollEnabled={false}
       {...(onReturn && {
         submitBehavior: 'submit',
         onSubmitEditing: () => onReturn(),

@@ -20,7 +20,7 @@ export function TextField({
   const styles = useStyles();
   const [focusRing, setFocused] = useFocusRing();
   return (
-    <Field label={props.label} error={error}>
+    <Field isNamed label={props.label} error={error}>
       <Input
         {...props}
         aria-invalid={error !== undefined}

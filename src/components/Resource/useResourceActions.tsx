@@ -1,14 +1,11 @@
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import FolderInput from 'lucide-react-native/icons/folder-input';
 import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import { showToast } from '../../hooks/toast';
 import { useAction } from '../../hooks/useAction';
-import { useDelete } from '../../hooks/useDelete';
 import type { Resource } from '../../types/records';
-import { ProjectPickerSheet } from '../Project/ProjectPickerSheet';
+import { useMoveAndDelete } from '../Project/useMoveAndDelete';
 import { MenuSheet } from '../Sheet/MenuSheet';
 import { useOpenSheet } from '../Sheet/SheetStack';
 import { ResourceSheet } from './ResourceSheet';
@@ -23,7 +20,7 @@ interface ResourceActions {
 
 export function useResourceActions(): ResourceActions {
   const run = useAction();
-  const remove = useDelete();
+  const moveAndDelete = useMoveAndDelete('resource');
   const openSheet = useOpenSheet();
 
   const open = ({ value }: Resource): Promise<boolean> =>
@@ -37,18 +34,11 @@ export function useResourceActions(): ResourceActions {
   return {
     activate: resource => (resource.kind === 'link' ? open : copy)(resource),
     showMenu(resource) {
-      const { id, title, projectId } = resource;
+      const { id, title } = resource;
       const editor = (
         <ResourceSheet
           resource={resource}
           onSave={(input, { resources }) => resources.update(id, input)}
-        />
-      );
-      const mover = (
-        <ProjectPickerSheet
-          title="Move to project"
-          selectedId={projectId}
-          onPick={to => run(({ resources }) => resources.move(id, to))}
         />
       );
       openSheet(
@@ -66,17 +56,7 @@ export function useResourceActions(): ResourceActions {
               : []),
             { label: 'Copy', glyph: Copy, onPress: () => copy(resource) },
             { label: 'Edit', glyph: Pencil, onPress: () => openSheet(editor) },
-            {
-              label: 'Move to project',
-              glyph: FolderInput,
-              onPress: () => openSheet(mover),
-            },
-            {
-              label: 'Delete',
-              glyph: Trash,
-              destructive: true,
-              onPress: () => remove('resource', id),
-            },
+            ...moveAndDelete(resource),
           ]}
         />,
       );

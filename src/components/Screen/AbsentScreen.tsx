@@ -1,6 +1,7 @@
 import { capitalize } from 'es-toolkit/string';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
+import { RETENTION_DAYS } from '../../constants/retention';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Loadable } from '../../types/loadable';
 import { Button } from '../Button';
@@ -25,7 +26,7 @@ export function AbsentScreen({
           <EmptyState
             glyph={Trash}
             title={`This ${noun} is gone`}
-            message="Whatever is deleted can be restored for 30 days."
+            message={`Whatever is deleted can be restored for ${RETENTION_DAYS} days.`}
           >
             <Button
               label="Recently Deleted"

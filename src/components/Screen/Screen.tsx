@@ -86,7 +86,11 @@ export function Screen({
   );
 
   return (
-    <View style={styles.screen} onAccessibilityEscape={onBack}>
+    <View
+      style={styles.screen}
+      collapsable={false}
+      onAccessibilityEscape={onBack}
+    >
       <View
         style={[
           styles.bar,

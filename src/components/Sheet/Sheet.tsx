@@ -1,13 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-actions-sheet';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/tokens';
 import { IconButton } from '../IconButton';
 import { layout } from '../layout';
 import { Notice } from '../Notice';
 import { Text } from '../Text';
 import type { TouchableRef } from '../Touchable';
+import { SheetScroll } from './SheetScroll';
 import { useCurrentSheet } from './SheetStack';
 
 export interface SheetProps {
@@ -34,11 +34,14 @@ export function Sheet({
       closeButton.current?.focus();
     }
   }, [hasAutoFocus]);
+  // VoiceOver does not notice one sheet replacing another.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   return (
     <View
       role="region"
       aria-label={title}
+      collapsable={false}
       onAccessibilityEscape={dismiss}
       style={layout.shrink}
     >
@@ -59,13 +62,7 @@ export function Sheet({
           onPress={dismiss}
         />
       </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={layout.shrink}
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
+      <SheetScroll>{children}</SheetScroll>
       {(footer || failure) && (
         <View style={styles.footer}>
           {failure && <Notice tone="error" message={failure} />}
@@ -83,12 +80,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.gutter,
     paddingRight: SPACE.sm,
     paddingVertical: SPACE.xs,
-  },
-  content: {
-    gap: SPACE.lg,
-    paddingHorizontal: SPACE.gutter,
-    paddingTop: SPACE.xs,
-    paddingBottom: SPACE.lg,
   },
   footer: {
     gap: SPACE.sm,

@@ -22,6 +22,8 @@ const OPEN_SPRING = {
   damping: 48,
   overshootClamping: true,
 };
+/** The second half of a double tap on a sheet's opener lands on the backdrop. */
+const DOUBLE_TAP_MS = 400;
 const CLOSE_TIMING = { duration: 150 };
 // The Close button does the backdrop's job for keyboards and screen readers.
 // Even a tab index of -1 would let the modal's focus trap land on it.
@@ -56,7 +58,10 @@ function Panel({ entries }: { entries: SheetEntry[] }): ReactElement {
     <ActionSheet
       ref={panel}
       gestureEnabled
-      enableGesturesInScrollView={false}
+      closeOnTouchBackdrop={false}
+      onTouchBackdrop={() =>
+        Date.now() - top.openedAt > DOUBLE_TAP_MS && stack.dismiss()
+      }
       overdrawEnabled={false}
       disableElevation
       defaultOverlayOpacity={0.5}

@@ -40,7 +40,10 @@ export function SheetLayer({
   return (
     <View
       onFocus={event => (lastFocused.current = event.target)}
-      style={isTop ? layout.shrink : layout.hidden}
+      style={[
+        isTop ? layout.shrink : layout.hidden,
+        entry.isClosing && layout.untouchable,
+      ]}
     >
       <CurrentSheetContext
         value={{

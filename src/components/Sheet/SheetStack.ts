@@ -5,6 +5,7 @@ export interface SheetEntry {
   id: number;
   content: ReactElement;
   guard: CurrentSheet['guard'];
+  openedAt: number;
   /** The panel is sliding away with it. */
   isClosing: boolean;
 }
@@ -23,6 +24,7 @@ export class SheetStack {
         id: this.nextId++,
         content,
         guard: { current: null },
+        openedAt: Date.now(),
         isClosing: false,
       },
     ]);

@@ -42,6 +42,7 @@ export function TodoEntryField({
           label="Add a todo"
           placeholder="Add a todo"
           multiline
+          scrollEnabled
           autoFocus={inSheet}
           enterKeyHint="done"
           value={entry.text}

@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { once } from 'es-toolkit/function';
+import { useEffect, useRef, useState } from 'react';
 import type { findTrailingDate } from '../../domain/trailingDate';
 import { useToday } from '../../hooks/useStore';
 import type { NewTodo } from '../../services/todos/TodoService';
@@ -11,8 +12,14 @@ type DateFinder = typeof findTrailingDate;
 const LIST_MARKER = /^\s*(?:[-*•+]|\d+[.)])\s+(?:\[ ?\]\s+)?/;
 const MOST_LINES = 500;
 
-const loadDateFinder = async (): Promise<DateFinder> =>
-  (await import('../../domain/trailingDate')).findTrailingDate;
+/** What was typed for each project and not yet added. It is there again on coming back. */
+const unsent = new Map<string, string>();
+
+// One promise for all, so that todos which wait for it keep their order.
+const loadDateFinder = once(
+  async (): Promise<DateFinder> =>
+    (await import('../../domain/trailingDate')).findTrailingDate,
+);
 
 function linesOf(text: string): string[] {
   const lines = text.split(/[\r\n]+/).filter(line => line.trim());
@@ -40,13 +47,20 @@ export interface TodoEntry {
 /** Turns typed or pasted text into todos. `add` tells whether they were saved; if not, the text comes back. */
 export function useTodoEntry(
   add: (todos: NewTodo[]) => Promise<boolean>,
+  projectId?: string,
 ): TodoEntry {
   const today = useToday();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(unsent.get(projectId ?? '') ?? '');
   const [error, setError] = useState<string>();
   const [dismissedDate, setDismissedDate] = useState<Day>();
   const [findDate, setFindDate] = useState<DateFinder>();
   const isSubmitted = useRef(false);
+
+  useEffect(() => {
+    if (projectId) {
+      unsent.set(projectId, text);
+    }
+  }, [projectId, text]);
 
   const lines = linesOf(text);
   const dateIn = (line: string, find: DateFinder): ReturnType<DateFinder> =>
@@ -80,7 +94,10 @@ export function useTodoEntry(
       const dated = find && dateIn(line, find);
       const todo =
         dated && dated.dueDate !== dismissedDate ? dated : { title: line };
-      const title = fields.todoTitle.safeParse(todo.title);
+      const title = fields.todoTitle.safeParse(
+        // A pasted list shows no chip to dismiss, so its lines keep every word.
+        lines.length > 1 ? line : todo.title,
+      );
       if (!title.success) {
         return giveBack(
           `${titles.length > 1 ? `Line ${index + 1}: ` : ''}${describeError(title.error)}`,

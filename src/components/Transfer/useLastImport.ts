@@ -30,7 +30,7 @@ export function offerUndo(
       const showBusy = (): void => showToast('Undoing the import…');
       try {
         const { undoImport } =
-          await import('../../services/transfer/importing');
+          await import('../../services/transfer/undoImport');
         const { keptChanges } = await undoImport(services, receipt, showBusy);
         showToast(
           keptChanges

@@ -21,6 +21,7 @@ import { useNoteDraft } from '../../hooks/useNoteDraft';
 import { NoteDraft, type DraftState } from '../../services/notes/NoteDraft';
 import { fields } from '../../types/fields';
 import type { ScreenProps } from '../../types/routes';
+import { HideKeyboardButton } from './components/HideKeyboardButton';
 import { useStyles } from './NoteScreen.styles';
 
 interface EditorProps {
@@ -66,6 +67,7 @@ function Editor({ state, draft, isNew }: EditorProps): ReactElement {
             label="Title"
             placeholder="Title"
             multiline
+            scrollEnabled
             enterKeyHint="next"
             value={text.title}
             onChangeText={title => draft.edit({ title })}
@@ -78,6 +80,7 @@ function Editor({ state, draft, isNew }: EditorProps): ReactElement {
             label="Note text"
             placeholder="Start writing"
             multiline
+            scrollEnabled
             autoFocus={isNew}
             value={text.body}
             onChangeText={typed => draft.edit({ body: typed })}
@@ -95,6 +98,7 @@ function Editor({ state, draft, isNew }: EditorProps): ReactElement {
                 {draft.isSaved ? 'Saved' : 'Saving…'}
               </Text>
             )}
+            <HideKeyboardButton />
           </View>
         </Card>
       ) : (

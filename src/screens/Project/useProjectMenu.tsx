@@ -12,6 +12,7 @@ import { MenuSheet } from '../../components/Sheet/MenuSheet';
 import { useOpenSheet } from '../../components/Sheet/SheetStack';
 import { MarkdownSheet } from '../../components/Transfer/MarkdownSheet';
 import { TimesheetSheet } from '../../components/Transfer/TimesheetSheet';
+import { RETENTION_DAYS } from '../../constants/retention';
 import { showToast } from '../../hooks/toast';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -54,7 +55,7 @@ export function useProjectMenu(): (project: ProjectLabel) => void {
       openSheet(
         <ConfirmSheet
           title={`Delete “${name}”?`}
-          message="Its todos, notes and resources go with it, and its minutes stay in your statistics. You can restore it for 30 days."
+          message={`Its todos, notes and resources go with it, and its minutes stay in your statistics. You can restore it for ${RETENTION_DAYS} days.`}
           confirmLabel="Delete"
           onConfirm={() => {
             goBack();

@@ -1,4 +1,5 @@
 import History from 'lucide-react-native/icons/history';
+import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { Card, CardHeading } from '../../components/Card';
 import { Columns } from '../../components/Columns';
@@ -9,6 +10,8 @@ import { Segments } from '../../components/Segments';
 import { GoalProgress } from '../../components/Session/GoalProgress';
 import { RowGroup } from '../../components/Settings/RowGroup';
 import { ActionRow } from '../../components/Settings/Rows';
+import { useOpenSheet } from '../../components/Sheet/SheetStack';
+import { TimesheetSheet } from '../../components/Transfer/TimesheetSheet';
 import { formatDay, startOfWeek } from '../../domain/days';
 import { wholeMinutes } from '../../domain/wording';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -22,12 +25,12 @@ import { DayChart } from './components/DayChart';
 import { PremiumOffer } from './components/PremiumOffer';
 import { ProjectChart } from './components/ProjectChart';
 import { StreaksCard, TotalCard } from './components/TotalCards';
-import { useStatisticsActions } from './useStatisticsActions';
 
 const RANGES = [7, 30].map(value => ({ value, label: `${value} days` }));
 
 export function StatisticsScreen(): ReactElement {
   const { navigate } = useAppNavigation();
+  const openSheet = useOpenSheet();
   const today = useToday();
   const isPremium = useIsPremium();
   const weekStart = useSetting('weekStart');
@@ -48,7 +51,13 @@ export function StatisticsScreen(): ReactElement {
     <Screen
       eyebrow={`Week of ${formatDay(startOfWeek(today, weekStart), 'D MMMM')}`}
       title="Statistics"
-      actions={useStatisticsActions()}
+      actions={[
+        {
+          label: 'Export timesheet',
+          glyph: Share,
+          onPress: () => openSheet(<TimesheetSheet />),
+        },
+      ]}
       figures={[
         {
           label: 'Min today',

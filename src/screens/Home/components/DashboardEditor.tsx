@@ -71,7 +71,7 @@ export function DashboardEditor({ onDone }: { onDone(): void }): ReactElement {
             onPress={() =>
               save(
                 cards.map(card =>
-                  card.type === type ? { type, visible: !visible } : card,
+                  card.type === type ? { ...card, visible: !visible } : card,
                 ),
               )
             }

@@ -1,11 +1,9 @@
-import FolderInput from 'lucide-react-native/icons/folder-input';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactElement } from 'react';
 import { moveItems } from '../../../components/DragHandle';
 import { EmptyState } from '../../../components/EmptyState';
 import { Pending } from '../../../components/Pending';
-import { ProjectPickerSheet } from '../../../components/Project/ProjectPickerSheet';
+import { useMoveAndDelete } from '../../../components/Project/useMoveAndDelete';
 import type { ScreenListProps } from '../../../components/Screen/ScreenList';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { MenuSheet } from '../../../components/Sheet/MenuSheet';
@@ -15,7 +13,6 @@ import { TodoCard } from '../../../components/Todo/TodoRow';
 import { useTodoEntry } from '../../../components/Todo/useTodoEntry';
 import { idBefore } from '../../../domain/ordering';
 import { useAction } from '../../../hooks/useAction';
-import { useDelete } from '../../../hooks/useDelete';
 import { useLatest } from '../../../hooks/useLatest';
 import { usePaging } from '../../../hooks/usePaging';
 import { useAppDispatch } from '../../../hooks/useStore';
@@ -34,8 +31,9 @@ const AddTodo = memo(function AddTodoField({
 }): ReactElement | null {
   const run = useAction();
   const dispatch = useAppDispatch();
-  const entry = useTodoEntry(todos =>
-    run(() => dispatch(addTodos(projectId, todos))),
+  const entry = useTodoEntry(
+    todos => run(() => dispatch(addTodos(projectId, todos))),
+    projectId,
   );
   return isShown ? <TodoEntryField entry={entry} /> : null;
 });
@@ -46,7 +44,7 @@ export function useTodoSegment(
   doneCount: number,
 ): ScreenListProps {
   const run = useAction();
-  const remove = useDelete();
+  const moveAndDelete = useMoveAndDelete('todo');
   const dispatch = useAppDispatch();
   const openSheet = useOpenSheet();
   const paging = usePaging();
@@ -61,13 +59,6 @@ export function useTodoSegment(
   });
 
   const showMenu = useLatest(({ id, title }: TodoItem) => {
-    const mover = (
-      <ProjectPickerSheet
-        title="Move to project"
-        selectedId={projectId}
-        onPick={to => run(({ todos }) => todos.move(id, to))}
-      />
-    );
     openSheet(
       <MenuSheet
         title={title}
@@ -77,17 +68,7 @@ export function useTodoSegment(
             open.length,
             move,
           ),
-          {
-            label: 'Move to project',
-            glyph: FolderInput,
-            onPress: () => openSheet(mover),
-          },
-          {
-            label: 'Delete',
-            glyph: Trash,
-            destructive: true,
-            onPress: () => remove('todo', id),
-          },
+          ...moveAndDelete({ id, projectId }),
         ]}
       />,
     );

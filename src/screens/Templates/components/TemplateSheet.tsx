@@ -77,7 +77,6 @@ export function TemplateSheet({
         name="todos"
         label="Todos, one a line"
         multiline
-        scrollEnabled={false}
       />
       {notes.fields.length > 0 && <SectionHeading>Notes</SectionHeading>}
       {notes.fields.map(({ id }, index) => (
@@ -92,7 +91,6 @@ export function TemplateSheet({
             name={`notes.${index}.body`}
             label="Note text"
             multiline
-            scrollEnabled={false}
           />
           <View style={layout.wrap}>
             <Chip

@@ -29,7 +29,10 @@ export function NextStepOffer({
         multiline
         enterKeyHint="done"
         value={line.text}
-        error={line.error}
+        error={
+          fields.sessionNote.safeParse(line.text).error?.issues[0]?.message ??
+          line.error
+        }
         onChangeText={line.setText}
         onReturn={save}
       />

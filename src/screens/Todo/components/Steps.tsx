@@ -20,6 +20,7 @@ import { idBefore } from '../../../domain/ordering';
 import { useAction } from '../../../hooks/useAction';
 import { useDelete } from '../../../hooks/useDelete';
 import { useInlineEdit } from '../../../hooks/useInlineEdit';
+import { useLatest } from '../../../hooks/useLatest';
 import { useTick } from '../../../hooks/useTick';
 import { useStepsQuery } from '../../../redux/recordsApi';
 import { fields } from '../../../types/fields';
@@ -84,10 +85,13 @@ function AddStep({ todoId }: { todoId: string }): ReactElement {
     // Cleared first, so that the next step can be typed while this one is saved.
     edit.reset();
     await steps.add(todoId, title).catch(error => {
-      edit.setText(title);
+      giveBack(title);
       throw error;
     });
   });
+  const giveBack: (title: string) => void = useLatest(title =>
+    edit.setText(`${title} ${edit.text}`.trim()),
+  );
   useScreenDiscardGuard(edit.isInvalid && UNSAVABLE);
 
   return (

@@ -23,7 +23,7 @@ export function TodoNote({ todo }: { todo: Todo }): ReactElement {
           label="Note text"
           placeholder="Anything worth remembering"
           multiline
-          scrollEnabled={false}
+
           readOnly={state.status === 'loading' || state.status === 'unreadable'}
           value={state.text.body}
           onChangeText={body => draft.edit({ body })}
