@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { InteractionManager } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { App } from '../src/App';
 import { controls } from './controls';
@@ -12,6 +13,8 @@ const rootAt = (id: string): ReturnType<typeof createRoot> =>
 
 // On by default on iOS. It takes the tabs that are not showing out of the page.
 enableScreens();
+// Without a deadline, lists wait for an idle callback that Chromium may never make.
+InteractionManager.setDeadline(50);
 Object.assign(window, { furrow: controls });
 
 rootAt('tools').render(

@@ -38,6 +38,11 @@ textarea {
   field-sizing: content;
 }
 
+/* Or the browser takes a drag for a scroll. */
+#app [aria-label^='Reorder '] {
+  touch-action: none;
+}
+
 .alert {
   inset: 8px 0 auto;
   max-width: 320px;

@@ -1,6 +1,12 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { createContext, memo, useContext, type ReactElement } from 'react';
+import {
+  createContext,
+  memo,
+  useContext,
+  useRef,
+  type ReactElement,
+} from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import Svg, { Path } from 'react-native-svg';
@@ -10,9 +16,8 @@ import { layout } from './layout';
 import type { MenuItem } from './Sheet/MenuSheet';
 import { Touchable } from './Touchable';
 
-export const RemeasureRowsContext = createContext<(() => void) | undefined>(
-  undefined,
-);
+/** Tells the list that a drag may be about to start. */
+export const GrabContext = createContext<(() => void) | undefined>(undefined);
 
 /** Lucide's grip is six shapes, and every row of a list has one. This is one. */
 const Grip = memo(function Dots(): ReactElement {
@@ -28,7 +33,7 @@ const Grip = memo(function Dots(): ReactElement {
   );
 });
 
-/** Holding it drags the row. Tapping it should offer the same moves without a drag. */
+/** Holding or pulling it drags the row. Tapping it should offer the same moves without a drag. */
 export function DragHandle({
   name,
   onPress,
@@ -37,23 +42,37 @@ export function DragHandle({
   onPress(): void;
 }): ReactElement {
   const drag = useReorderableDrag();
+  const onGrab = useContext(GrabContext);
   const { haptics } = useServices().ports;
+  const press = useRef({ y: 0, isLifted: false });
 
-  const lift = ({ nativeEvent }: GestureResponderEvent): void => {
-    // A held key has no pointer whose release would end the drag.
-    if (nativeEvent.pageY !== undefined) {
-      haptics.play('selection');
-      drag();
-    }
+  const grab = ({ nativeEvent }: GestureResponderEvent): void => {
+    press.current = { y: nativeEvent.pageY, isLifted: false };
+    onGrab?.();
   };
+  // A held key has no place, and no pointer whose release would end the drag.
+  const liftAfter =
+    (distance: number) =>
+    ({ nativeEvent }: GestureResponderEvent): void => {
+      if (
+        !press.current.isLifted &&
+        Math.abs(nativeEvent.pageY - press.current.y) >= distance
+      ) {
+        press.current.isLifted = true;
+        haptics.play('selection');
+        drag();
+      }
+    };
+
   return (
     <Touchable
-      style={layout.target}
       aria-label={`Reorder ${name}`}
-      onPressIn={useContext(RemeasureRowsContext)}
-      delayLongPress={150}
-      onLongPress={lift}
-      onPress={onPress}
+      delayLongPress={250}
+      onPressIn={grab}
+      onPressMove={liftAfter(3)}
+      onLongPress={liftAfter(0)}
+      onPress={() => !press.current.isLifted && onPress()}
+      style={layout.target}
     >
       <Grip />
     </Touchable>

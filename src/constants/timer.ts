@@ -15,3 +15,5 @@ export const PHASE_END_MESSAGES: Record<Phase, string> = {
 export const SHORTEST_SESSION_SEC = 60;
 
 export const EXTENSION_MIN = 5;
+/** How long a break stays on offer before focus takes its place. */
+export const BREAK_OFFER_MIN = 6 * 60;

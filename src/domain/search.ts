@@ -70,7 +70,7 @@ export function snippetOf(text: string, words: string[]): TextRun[] {
     line
       .replace(/[\ud800-\udbff]$/, '')
       .replace(/\s+/g, ' ')
-      .trim(),
+      .trim() + (at + SNIPPET_LENGTH < text.length ? '…' : ''),
     words,
   );
 }

@@ -11,6 +11,9 @@ export const fold = (text: string): string =>
     ? deburr(text.normalize('NFD')).toUpperCase().replaceAll('’', "'")
     : text.toUpperCase();
 
+export const filledLines = (text: string): string[] =>
+  text.split(/[\r\n]+/).filter(line => line.trim());
+
 export const firstLine = (text: string): string =>
   /\S.*/.exec(text)?.[0].trimEnd() ?? '';
 

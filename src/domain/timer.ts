@@ -1,4 +1,8 @@
-import { EXTENSION_MIN, SHORTEST_SESSION_SEC } from '../constants/timer';
+import {
+  BREAK_OFFER_MIN,
+  EXTENSION_MIN,
+  SHORTEST_SESSION_SEC,
+} from '../constants/timer';
 import type { Instant } from '../types/fields';
 import type { Phase } from '../types/records';
 import type { Settings } from '../types/settings';
@@ -9,7 +13,7 @@ import type {
   TimerAction,
   TimerState,
 } from '../types/timer';
-import { utcDay, wallTime } from './days';
+import { MINUTE_MS, utcDay, wallTime } from './days';
 import { draftSession } from './drafts';
 
 export interface TimerContext {
@@ -24,6 +28,7 @@ export const INITIAL_TIMER: TimerState = {
   status: 'idle',
   phase: 'focus',
   finished: null,
+  offeredAt: 0,
   cycleCount: 0,
   projectId: null,
   todoId: null,
@@ -80,6 +85,7 @@ function offer(state: TimerState, next: Phase, at: Instant): IdleTimer {
     status: 'idle',
     phase: next,
     finished: null,
+    offeredAt: at,
     cycleCount,
     projectId,
     todoId,
@@ -136,6 +142,14 @@ function settle(
   return { ...offer(state, next, state.endsAt), finished: 'focus', cycleCount };
 }
 
+/** Nobody wants yesterday's break. */
+const withoutStaleOffer = (state: TimerState, now: Instant): TimerState =>
+  state.status === 'idle' &&
+  state.phase !== 'focus' &&
+  now - state.offeredAt > BREAK_OFFER_MIN * MINUTE_MS
+    ? offer(state, 'focus', now)
+    : state;
+
 function extend(state: StartedTimer): TimerState {
   const extraSec = EXTENSION_MIN * 60;
   const longer = {
@@ -173,7 +187,7 @@ export function transition(
   context: TimerContext,
 ): TimerState {
   const { now } = context;
-  const state = settle(previous, context);
+  const state = withoutStaleOffer(settle(previous, context), now);
   // Stop or Skip that arrives just after the end was meant for the phase that ended.
   const justEnded = state.status !== previous.status;
 

@@ -32,6 +32,7 @@ export function useCountdown(isShown: boolean): {
   plannedSec: number;
 } {
   const { clock } = useServices().ports;
+  const run = useAction();
   const timer = useAppSelector(state => state.timer);
   const offeredSec = useAppSelector(state =>
     phaseLengthSec(timer.phase, state.settings),
@@ -47,6 +48,12 @@ export function useCountdown(isShown: boolean): {
     const waitForNextSecond = (): void => {
       timeout = setTimeout(
         () => {
+          if (clock.now() >= endsAt) {
+            run(
+              services => services.timer.send({ type: 'settle' }),
+              TIMER_FAILURE,
+            );
+          }
           redraw();
           waitForNextSecond();
         },
@@ -59,7 +66,7 @@ export function useCountdown(isShown: boolean): {
       clearTimeout(timeout);
       unsubscribe();
     };
-  }, [clock, endsAt]);
+  }, [clock, endsAt, run]);
 
   return timer.status === 'idle'
     ? { leftSec: offeredSec, plannedSec: offeredSec }

@@ -86,7 +86,7 @@ export function TabBar({
         { paddingBottom: Math.max(insets.bottom - SPACE.sm, 0) },
       ]}
     >
-      <TimerAnnouncer />
+      <TimerAnnouncer isOnTimer={current === 'Timer'} />
       {timer.status !== 'idle' && current !== 'Timer' && (
         <TimerBar timer={timer} onOpen={() => open('Timer')} />
       )}

@@ -30,7 +30,7 @@ export class ResourceService {
     });
   }
 
-  update(id: string, input: ResourceInput): Promise<void> {
+  update(id: string, input: Partial<ResourceInput>): Promise<void> {
     return this.records.write(writer => writer.update('resource', id, input));
   }
 

@@ -35,6 +35,7 @@ export const timerStateSchema = z.discriminatedUnion('status', [
     status: z.literal('idle'),
     /** The phase that ran to its end just before this one was offered. */
     finished: phaseSchema.nullable(),
+    offeredAt: instant,
   }),
   startedSchema.extend({ status: z.literal('running'), endsAt: instant }),
   startedSchema.extend({ status: z.literal('paused'), endsAt: z.null() }),

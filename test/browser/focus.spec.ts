@@ -36,6 +36,29 @@ test('a left-off line is not offered under another project', async ({
   await expect(app.text('Ring the shop')).toBeVisible();
 });
 
+test('a break is offered on any tab, but not the next day', async ({ app }) => {
+  await app.open({ sample: 'demo' });
+  await app.tap('Focus on Order tiles');
+  await app.go('Home');
+  await app.moveClock(25);
+  await app.tap('Start', /Short break · Kitchen$/, 'Skip', 'Start');
+  await app.moveClock(24 * 60);
+  await expect(app.text('Session 3 of 4')).toBeVisible();
+});
+
+test('added time ends now unless its start is chosen, and never later', async ({
+  app,
+}) => {
+  await app.open();
+  await app.go('Statistics');
+  await app.tap(/^Session log/, 'Add time');
+  await app.field('Minutes').fill('120');
+  await expect(app.field('Start time')).toHaveValue(/^09:0/);
+  await app.field('Start time').fill('10:00');
+  await app.tap('Save');
+  await expect(app.text(/hasn’t come yet/)).toBeVisible();
+});
+
 test('the timer pauses from its bar and outlives the app', async ({
   app,
   page,

@@ -119,3 +119,19 @@ test('a reset leaves nothing to sync back', async ({ app, page }) => {
 
   await expect(app.button('Create your first project')).toBeVisible();
 });
+
+test('an open form keeps what the other device changed meanwhile', async ({
+  app,
+}) => {
+  await app.open({ device: 'a' });
+  await app.createProject('Kitchen');
+  await app.tap('Project menu', 'Edit');
+  const other = await openBeside(app, { device: 'b' });
+  await other.tap(/^Kitchen/, 'Project menu', 'Edit');
+  await other.enter('Name', 'Hall');
+  await app.role('heading', 'Hall').waitFor();
+  await app.role('radio', 'Pink').click();
+  await app.finish();
+  await app.restart();
+  await expect(app.button(/^Hall/)).toBeVisible();
+});

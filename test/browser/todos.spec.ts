@@ -5,7 +5,7 @@ test('todos reorder by drag and by menu, and keep their order', async ({
 }) => {
   await app.open();
   await app.createProject('Launch', { todos: ['A', 'B', 'C', 'D'] });
-  await app.drag(app.button('Reorder A'), app.button('Reorder C'));
+  await app.drag(app.button('Reorder A'), app.button('Reorder C'), 0);
   await expect.poll(() => app.todoTitles()).toEqual(['B', 'C', 'A', 'D']);
   await app.tap('Reorder D');
   await app.finish('Move up');
@@ -71,6 +71,10 @@ test('Today groups todos, moves the overdue, and rolls over at midnight', async 
   await app.tap(/^Today’s todos/);
   await expect(groups).toHaveText(['Overdue', 'Due today', 'Upcoming']);
   await app.tap('Move overdue to today');
+  await expect(groups).toHaveCount(2);
+  await app.tap('Undo');
+  await expect(app.text('Overdue, 5 Jan')).toBeVisible();
+  await app.tap('Move overdue to today');
   await expect(groups).toHaveText(['Due today', 'Upcoming']);
   await app.role('checkbox', 'Order tiles').check();
   await expect(app.text('2 to do')).toBeVisible();
@@ -91,8 +95,7 @@ test('a todo holds a date, steps, a note and a repeat', async ({ app }) => {
   await app.tap(/^Repeat/);
   await app.role('radio', 'Monthly').click();
   await app.finish();
-  await app.enter('Add a step', 'Read the meter');
-  await app.enter('Add a step', 'Transfer');
+  await app.enter('Add a step', 'Read the meter\nTransfer');
   await app.role('checkbox', 'Transfer').check();
   await app.field('Note text').fill('Reference 42');
   await app.tap('Back');

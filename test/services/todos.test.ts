@@ -73,7 +73,7 @@ test('Today lists what is due in active projects, and what was finished until mi
   expect(await agendaOf(device)).toEqual(['Late', 'Today']);
   await projects.update(projectId, { status: 'archived' });
   expect(await agendaOf(device, true)).toEqual([]);
-  expect(await todos.moveOverdueToToday()).toBe(0);
+  expect((await todos.moveOverdueToToday()).size).toBe(0);
 });
 
 test('any series of moves gives the order that an array would', async () => {

@@ -209,7 +209,8 @@ describe('a repeat', () => {
       interval: 1,
       weekdays: [],
     });
-    step = await phone.app.steps.add(a, 'Step');
+    await phone.app.steps.add(a, 'Step');
+    step = (await phone.live('step'))[0].id;
     await phone.app.notes.save(
       { id: todoNoteId(a), projectId, todoId: a },
       { title: '', body: 'How' },

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { DEFAULT_PROJECT_LOOK } from '../../constants/projectLooks';
+import { changedFields } from '../../domain/changes';
 import { projectInputSchema } from '../../types/records';
 import type { ProjectLabel, TemplateItem } from '../../types/views';
 import { FormText } from '../Form/TextField';
@@ -38,7 +39,7 @@ export function ProjectSheet({
 
   const save = useSheetSave(form, async (input, { projects }) => {
     if (project) {
-      await projects.update(project.id, input);
+      await projects.update(project.id, changedFields(project, input));
     } else {
       const id = await projects.create(input, template);
       onCreated?.(id);

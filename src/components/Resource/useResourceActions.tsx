@@ -2,6 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { changedFields } from '../../domain/changes';
 import { showToast } from '../../hooks/toast';
 import { useAction } from '../../hooks/useAction';
 import type { Resource } from '../../types/records';
@@ -38,7 +39,9 @@ export function useResourceActions(): ResourceActions {
       const editor = (
         <ResourceSheet
           resource={resource}
-          onSave={(input, { resources }) => resources.update(id, input)}
+          onSave={(input, { resources }) =>
+            resources.update(id, changedFields(resource, input))
+          }
         />
       );
       openSheet(

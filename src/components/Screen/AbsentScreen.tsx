@@ -20,7 +20,7 @@ export function AbsentScreen({
 }): ReactElement {
   const { goBack, navigate } = useAppNavigation();
   return (
-    <Screen eyebrow={capitalize(noun)} title="" onBack={goBack}>
+    <Screen eyebrow="" title={capitalize(noun)} onBack={goBack}>
       <ScreenScroll>
         {query.data === null ? (
           <EmptyState

@@ -1,9 +1,9 @@
-import { useMemo, useReducer, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { useLatest } from '../../hooks/useLatest';
-import { RemeasureRowsContext } from '../DragHandle';
+import { GrabContext } from '../DragHandle';
 import { Apron } from './Apron';
 import { useStyles } from './Screen.styles';
 import { Block, SCROLLING } from './ScreenScroll';
@@ -36,13 +36,24 @@ export function ScreenList({
   const styles = useStyles();
   // Only vertical movement, which leaves the swipe back alone.
   const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-4, 4]), []);
-  const reorder = useLatest(({ from, to }: { from: number; to: number }) =>
-    onReorder?.(from, to),
-  );
 
   // A browser reports a row's place only when its size changes, so the rows
   // change width by a hair before each drag.
-  const [isNudged, nudge] = useReducer((was: boolean) => !was, false);
+  const [{ isNudged, keys }, setGrab] = useState({
+    isNudged: false,
+    keys: [''],
+  });
+  const onGrab = useLatest(() =>
+    setGrab({ isNudged: !isNudged, keys: rows.map(keyExtractor) }),
+  );
+  // Rows may have come or gone during the drag.
+  const placeNow = (grabbedAt: number): number =>
+    rows.findIndex(row => row.key === keys[grabbedAt]);
+  const reorder = useLatest((drag: { from: number; to: number }) => {
+    const [from, to] = [placeNow(drag.from), placeNow(drag.to)];
+    return from >= 0 && to >= 0 && onReorder?.(from, to);
+  });
+
   const list = {
     ...SCROLLING,
     data: rows,
@@ -63,9 +74,9 @@ export function ScreenList({
     ListEmptyComponent: <Block>{placeholder}</Block>,
   };
   return onReorder ? (
-    <RemeasureRowsContext value={nudge}>
+    <GrabContext value={onGrab}>
       <ReorderableList {...list} panGesture={panGesture} onReorder={reorder} />
-    </RemeasureRowsContext>
+    </GrabContext>
   ) : (
     <FlatList {...list} />
   );

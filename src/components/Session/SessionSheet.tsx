@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { changedFields } from '../../domain/changes';
 import { dayAt, MINUTE_MS } from '../../domain/days';
 import { entryOf, timeOfDay } from '../../domain/sessionEntries';
 import { ownerName } from '../../domain/statistics';
@@ -61,16 +62,30 @@ export function SessionSheet({
     defaultValues: initial,
   });
   const { control, formState } = form;
-  const [projectId, day, time] = useWatch({
+  const [projectId, day, time, minutes] = useWatch({
     control,
-    name: ['projectId', 'day', 'time'],
+    name: ['projectId', 'day', 'time', 'minutes'],
   });
+  // Added time ends now, until the user chooses its start.
+  const endsNow =
+    !session && !formState.touchedFields.day && !formState.touchedFields.time;
+  useEffect(() => {
+    const length = sessionEntrySchema.shape.minutes.safeParse(minutes).data;
+    if (endsNow && length) {
+      const start = justEnded(clock, length, null);
+      form.setValue('day', start.day);
+      form.setValue('time', start.time);
+    }
+  }, [clock, endsNow, form, minutes]);
+
   const save = useSheetSave(form, (entry, { sessions }) =>
-    session ? sessions.correct(session.id, entry) : sessions.add(entry),
+    session
+      ? sessions.correct(session.id, changedFields(initial, entry))
+      : sessions.add(entry),
   );
 
   const set = (name: 'projectId' | 'day' | 'time') => (value: string | null) =>
-    form.setValue(name, value, { shouldDirty: true });
+    form.setValue(name, value, { shouldDirty: true, shouldTouch: true });
   const noProjectLabel =
     session && !session.projectName ? ownerName(session) : 'No project';
 

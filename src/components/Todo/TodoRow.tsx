@@ -18,7 +18,7 @@ import { TodoDetails, type ListedTodo } from './TodoDetails';
 
 interface TodoRowProps {
   todo: ListedTodo;
-  onTicked?(todo: TodoItem, done: boolean): void;
+  onTicked?(id: string, done: boolean): void;
   /** Gives an open todo a drag handle, which calls this when tapped. */
   onHandlePress?(todo: TodoItem): void;
 }
@@ -33,7 +33,7 @@ export function TodoRow({
   const focusOn = useFocusOn();
   const [done, toggle] = useTick(todo.done, async ({ todos }, next) => {
     await todos.setDone(id, next);
-    onTicked?.(todo, next);
+    onTicked?.(id, next);
   });
 
   return (

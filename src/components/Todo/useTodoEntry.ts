@@ -1,5 +1,6 @@
 import { once } from 'es-toolkit/function';
 import { useEffect, useRef, useState } from 'react';
+import { filledLines } from '../../domain/text';
 import type { findTrailingDate } from '../../domain/trailingDate';
 import { useToday } from '../../hooks/useStore';
 import type { NewTodo } from '../../services/todos/TodoService';
@@ -22,7 +23,7 @@ const loadDateFinder = once(
 );
 
 function linesOf(text: string): string[] {
-  const lines = text.split(/[\r\n]+/).filter(line => line.trim());
+  const lines = filledLines(text);
   return lines.length > 1
     ? lines.map(line => line.replace(LIST_MARKER, '')).filter(Boolean)
     : lines;

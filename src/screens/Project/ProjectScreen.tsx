@@ -6,7 +6,7 @@ import { AbsentScreen } from '../../components/Screen/AbsentScreen';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenList } from '../../components/Screen/ScreenList';
 import { Segments } from '../../components/Segments';
-import { progressLabel } from '../../domain/progress';
+import { percentDone, progressLabel } from '../../domain/progress';
 import { formatMinutes, wholeMinutes } from '../../domain/wording';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { BesideListContext } from '../../hooks/useLayout';
@@ -80,7 +80,11 @@ function ProjectPage({
         },
       ]}
       figures={[
-        { label: 'Complete', value: project && progressLabel(project) },
+        {
+          label:
+            project && percentDone(project) === null ? 'Progress' : 'Complete',
+          value: project && progressLabel(project),
+        },
         { label: 'Open', value: project?.openCount },
         {
           label: 'Focused',

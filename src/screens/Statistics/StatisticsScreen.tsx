@@ -1,5 +1,7 @@
+import Calendar from 'lucide-react-native/icons/calendar';
 import History from 'lucide-react-native/icons/history';
 import Share from 'lucide-react-native/icons/share';
+import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
 import { Card, CardHeading } from '../../components/Card';
 import { Columns } from '../../components/Columns';
@@ -90,8 +92,8 @@ export function StatisticsScreen(): ReactElement {
             {isPremium && breakdown.data && (
               <ProjectChart projects={breakdown.data.projects} />
             )}
-            <TotalCard title="Today" total={totals.today} />
-            <TotalCard title="This week" total={totals.week} />
+            <TotalCard title="Today" glyph={Timer} total={totals.today} />
+            <TotalCard title="This week" glyph={Calendar} total={totals.week} />
             {hasGoal && (
               <Card>
                 <CardHeading>Weekly goal</CardHeading>

@@ -13,6 +13,7 @@ import { countOf } from '../../domain/wording';
 import { showToast } from '../../hooks/toast';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { isListedAsDone, useLingering } from '../../hooks/useLingering';
 import { usePaging } from '../../hooks/usePaging';
 import { useToday } from '../../hooks/useStore';
 import { useAgendaQuery } from '../../redux/recordsApi';
@@ -28,20 +29,24 @@ export function TodayScreen(): ReactElement {
     withUpcoming: true,
     limit: paging.limit,
   });
-  const { items = [], dueCount = 0, overdueCount = 0 } = agenda.data ?? {};
+  const [items, onTicked] = useLingering(agenda.data?.items);
+  const { dueCount = 0, overdueCount = 0 } = agenda.data ?? {};
 
-  const groupOf = ({ done, dueDate }: DatedTodo): string => {
-    if (done || dueDate === null || dueDate === today) {
+  const groupOf = (todo: DatedTodo): string => {
+    const { dueDate } = todo;
+    if (isListedAsDone(todo) || dueDate === null || dueDate === today) {
       return 'Due today';
     }
     return dueDate < today ? 'Overdue' : 'Upcoming';
   };
   const moveOverdue = (): Promise<boolean> =>
-    run(async ({ todos }) =>
-      showToast(
-        `${countOf(await todos.moveOverdueToToday(), 'todo')} moved to today`,
-      ),
-    );
+    run(async ({ todos }) => {
+      const before = await todos.moveOverdueToToday();
+      showToast(`${countOf(before.size, 'todo')} moved to today`, {
+        label: 'Undo',
+        onPress: () => run(() => todos.restoreDueDates(before)),
+      });
+    });
 
   return (
     <Screen
@@ -74,10 +79,10 @@ export function TodayScreen(): ReactElement {
           )
         }
         {...pagedList(
-          agenda,
+          { ...agenda, data: agenda.data && { ...agenda.data, items } },
           paging,
           underHeadings(groupOf, todo => (
-            <TodoCard key={todo.id} todo={todo} />
+            <TodoCard key={todo.id} todo={todo} onTicked={onTicked} />
           )),
           <EmptyState
             glyph={CalendarCheck}

@@ -12,18 +12,17 @@ export class StepService {
     return this.records.read(db => listSteps(db, todoId));
   }
 
-  /** Adds it last, and returns its id. */
-  add(todoId: string, title: string): Promise<string> {
+  /** Adds them at the end of the list. */
+  add(todoId: string, ...titles: string[]): Promise<void> {
     return this.records.write(async writer => {
       await writer.require('todo', todoId);
-      const last = (await listSteps(writer.db, todoId)).at(-1);
-      const step = draftStep({
-        todoId,
-        title,
-        sortIndex: (last?.sortIndex ?? 0) + SORT_GAP,
-      });
-      await writer.save('step', [step]);
-      return step.id;
+      const end = (await listSteps(writer.db, todoId)).at(-1)?.sortIndex ?? 0;
+      await writer.save(
+        'step',
+        titles.map((title, index) =>
+          draftStep({ todoId, title, sortIndex: end + (index + 1) * SORT_GAP }),
+        ),
+      );
     });
   }
 

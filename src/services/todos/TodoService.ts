@@ -1,5 +1,8 @@
 import type { RecordStore } from '../../db/recordStore';
-import { getLiveRecord } from '../../db/repositories/recordRepository';
+import {
+  getLiveRecord,
+  getRecords,
+} from '../../db/repositories/recordRepository';
 import {
   findOverdueTodos,
   firstTodoIndex,
@@ -127,8 +130,8 @@ export class TodoService {
     });
   }
 
-  /** Repeats keep their rhythm. Returns how many were moved. */
-  moveOverdueToToday(): Promise<number> {
+  /** Repeats keep their rhythm. Returns the dates that they had, by id. */
+  moveOverdueToToday(): Promise<Map<string, Day | null>> {
     return this.records.write(async writer => {
       const dueDate = dayAt(writer.now, this.clock);
       const overdue = await findOverdueTodos(writer.db, dueDate);
@@ -136,7 +139,17 @@ export class TodoService {
         'todo',
         overdue.map(todo => ({ ...todo, dueDate })),
       );
-      return overdue.length;
+      return new Map(overdue.map(todo => [todo.id, todo.dueDate]));
+    });
+  }
+
+  restoreDueDates(dates: Map<string, Day | null>): Promise<void> {
+    return this.records.write(async writer => {
+      const moved = await getRecords(writer.db, 'todo', [...dates.keys()]);
+      await writer.save(
+        'todo',
+        moved.map(todo => ({ ...todo, dueDate: dates.get(todo.id) ?? null })),
+      );
     });
   }
 }

@@ -132,11 +132,11 @@ export class App {
       .evaluateAll(boxes => boxes.map(box => box.ariaLabel));
   }
 
-  async drag(handle: Locator, onto: Locator) {
+  async drag(handle: Locator, onto: Locator, holdMs = 350) {
     await handle.hover();
     const [from, to] = [await handle.boundingBox(), await onto.boundingBox()];
     await this.page.mouse.down();
-    await this.page.waitForTimeout(350);
+    await this.page.waitForTimeout(holdMs);
     await this.page.mouse.move(
       from.x + from.width / 2,
       to.y + to.height / 2 + Math.sign(to.y - from.y) * 10,

@@ -6,6 +6,7 @@ import { Pending } from '../../../components/Pending';
 import { Text } from '../../../components/Text';
 import { TodoRow } from '../../../components/Todo/TodoRow';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useLingering } from '../../../hooks/useLingering';
 import { useToday } from '../../../hooks/useStore';
 import { DASHBOARD_READS } from '../../../redux/dashboard';
 import { useAgendaQuery } from '../../../redux/recordsApi';
@@ -21,6 +22,7 @@ export function TodayCard(): ReactElement {
   const { navigate } = useAppNavigation();
   const agenda = useTodayAgenda();
   const { data } = agenda;
+  const [shown, onTicked] = useLingering(data?.items);
   return (
     <Card>
       <CardLink
@@ -36,8 +38,8 @@ export function TodayCard(): ReactElement {
       {!data && <Pending query={agenda} />}
       {data && data.items.length > 0 && (
         <View style={styles.todos}>
-          {data.items.map(todo => (
-            <TodoRow key={todo.id} todo={todo} />
+          {shown.map(todo => (
+            <TodoRow key={todo.id} todo={todo} onTicked={onTicked} />
           ))}
           {data.hasMore && (
             <Button

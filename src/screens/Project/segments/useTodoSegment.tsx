@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { memo, type ReactElement } from 'react';
 import { moveItems } from '../../../components/DragHandle';
@@ -14,12 +15,12 @@ import { useTodoEntry } from '../../../components/Todo/useTodoEntry';
 import { idBefore } from '../../../domain/ordering';
 import { useAction } from '../../../hooks/useAction';
 import { useLatest } from '../../../hooks/useLatest';
+import { isListedAsDone, useLingering } from '../../../hooks/useLingering';
 import { usePaging } from '../../../hooks/usePaging';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useTodosQuery } from '../../../redux/recordsApi';
 import { addTodos, reorderTodo } from '../../../redux/todoThunks';
 import type { TodoItem } from '../../../types/views';
-import { useLingering } from './useLingering';
 
 /** It stays mounted behind the other segments, and so keeps its text. */
 const AddTodo = memo(function AddTodoField({
@@ -49,7 +50,8 @@ export function useTodoSegment(
   const openSheet = useOpenSheet();
   const paging = usePaging();
   const query = useTodosQuery({ projectId, limit: paging.limit });
-  const [open, done, onTicked] = useLingering(query.data?.items ?? []);
+  const [shown, onTicked] = useLingering(query.data?.items);
+  const [done, open] = partition(shown, isListedAsDone);
 
   const move = useLatest((from: number, to: number) => {
     const todo = open[from];

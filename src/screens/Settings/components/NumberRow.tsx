@@ -22,6 +22,7 @@ import { useStyles } from '../SettingsScreen.styles';
 const typedNumber = z
   .string()
   .trim()
+  .normalize('NFKC')
   .transform(text => Number(text || NaN));
 
 interface NumberRowProps {

@@ -13,6 +13,9 @@ import { styles } from '../StatisticsScreen.styles';
 
 const SHORT_LIST = 6;
 
+const percentOf = ({ focusSec }: ProjectTotal, wholeSec: number): number =>
+  (focusSec * 100) / Math.max(1, wholeSec);
+
 /** `projects` come with the largest first. */
 export function ProjectChart({
   projects,
@@ -21,8 +24,7 @@ export function ProjectChart({
 }): ReactElement {
   const [showsAll, setShowsAll] = useState(false);
   const totalSec = sumBy(projects, project => project.focusSec);
-  const shareOf = ({ focusSec }: ProjectTotal): number =>
-    (focusSec * 100) / Math.max(1, totalSec);
+
   const [leader] = projects;
 
   return (
@@ -31,7 +33,7 @@ export function ProjectChart({
         <CardHeading>By project</CardHeading>
         <Text variant="detail" tone="muted">
           {leader
-            ? `The largest share is ${Math.floor(shareOf(leader))}% of your focus`
+            ? `The largest share is ${Math.floor(percentOf(leader, totalSec))}% of your focus`
             : 'Finish a focus session and its project shows up here.'}
         </Text>
       </View>
@@ -52,7 +54,10 @@ export function ProjectChart({
               </Text>
               <Text variant="detail" tone="muted">{`${minutes} min`}</Text>
             </View>
-            <ProgressBar percent={shareOf(project)} height={8} />
+            <ProgressBar
+              percent={percentOf(project, leader?.focusSec ?? 0)}
+              height={8}
+            />
           </View>
         );
       })}

@@ -1,9 +1,9 @@
 import Flame from 'lucide-react-native/icons/flame';
-import Timer from 'lucide-react-native/icons/timer';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card, CardHeading } from '../../../components/Card';
+import type { Glyph } from '../../../components/Icon';
 import { Stat } from '../../../components/Stat';
 import { countOf, wholeMinutes } from '../../../domain/wording';
 import type { FocusTotal, Streaks } from '../../../types/views';
@@ -11,16 +11,18 @@ import { styles } from '../StatisticsScreen.styles';
 
 export function TotalCard({
   title,
+  glyph,
   total,
 }: {
   title: string;
+  glyph: Glyph;
   total: FocusTotal;
 }): ReactElement {
   return (
     <Card role="group" aria-label={title}>
       <CardHeading>{title}</CardHeading>
       <Stat
-        glyph={Timer}
+        glyph={glyph}
         value={`${wholeMinutes(total.focusSec)} min`}
         label={countOf(total.sessionCount, 'session')}
       />

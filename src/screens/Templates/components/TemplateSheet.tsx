@@ -16,25 +16,24 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { FormSheet, useSheetSave } from '../../../components/Sheet/FormSheet';
 import { useOpenSheet } from '../../../components/Sheet/SheetStack';
 import { Text } from '../../../components/Text';
+import { filledLines } from '../../../domain/text';
 import { describeError } from '../../../types/errors';
 import { fields } from '../../../types/fields';
 import { templateInputSchema } from '../../../types/records';
 import type { TemplateItem } from '../../../types/views';
 
-const linesOf = (text: string): string[] => text.split(/\r\n|\r|\n/);
-
 const formSchema = templateInputSchema.extend({
   todos: z
     .string()
     .superRefine((text, context) =>
-      linesOf(text).forEach((line, index) => {
+      text.split('\n').forEach((line, index) => {
         const { error } = fields.todoTitle.safeParse(line);
         if (error && line.trim()) {
           context.addIssue(`Line ${index + 1}: ${describeError(error)}`);
         }
       }),
     )
-    .transform(text => linesOf(text).filter(line => line.trim())),
+    .transform(filledLines),
 });
 
 /** Without a template to edit, the sheet makes a new one. */

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { z } from 'zod';
 import { Card } from '../../../components/Card';
 import { moveItems } from '../../../components/DragHandle';
 import { FieldError } from '../../../components/Form/Field';
@@ -17,6 +18,7 @@ import { useOpenSheet } from '../../../components/Sheet/SheetStack';
 import { useScreenDiscardGuard } from '../../../components/Sheet/useDiscardGuard';
 import { Checkbox } from '../../../components/Todo/Checkbox';
 import { idBefore } from '../../../domain/ordering';
+import { filledLines } from '../../../domain/text';
 import { useAction } from '../../../hooks/useAction';
 import { useDelete } from '../../../hooks/useDelete';
 import { useInlineEdit } from '../../../hooks/useInlineEdit';
@@ -80,17 +82,24 @@ function StepRow({
   );
 }
 
+/** A pasted list makes a step of each line. */
+const stepLines = z
+  .string()
+  .transform(text => (text.trim() ? filledLines(text) : [text]))
+  .pipe(z.array(fields.todoTitle))
+  .transform(titles => titles.join('\n'));
+
 function AddStep({ todoId }: { todoId: string }): ReactElement {
-  const edit = useInlineEdit('', fields.todoTitle, async ({ steps }, title) => {
+  const edit = useInlineEdit('', stepLines, async ({ steps }, title) => {
     // Cleared first, so that the next step can be typed while this one is saved.
     edit.reset();
-    await steps.add(todoId, title).catch(error => {
+    await steps.add(todoId, ...filledLines(title)).catch(error => {
       giveBack(title);
       throw error;
     });
   });
   const giveBack: (title: string) => void = useLatest(title =>
-    edit.setText(`${title} ${edit.text}`.trim()),
+    edit.setText(`${title}\n${edit.text}`.trim()),
   );
   useScreenDiscardGuard(edit.isInvalid && UNSAVABLE);
 
