@@ -25,6 +25,8 @@ export class Ledger {
   readonly startedSessions = new Set<string>();
   /** A wipe can leave half of a deletion in iCloud, which makes its parent live there. */
   wasWiped = false;
+  /** So can a backup: restoring one keeps a parent that it has as deleted. */
+  private readonly keptByRestore = new Set<string>();
 
   typed(text: string, over: string) {
     this.typedOver.set(text, over);
@@ -62,6 +64,14 @@ export class Ledger {
       }
     }
     return written;
+  }
+
+  restored(device, { project, todo }) {
+    for (const record of [...project, ...todo]) {
+      if (!isLive(record) && isLive(this.parent(device, record.id).held)) {
+        this.keptByRestore.add(record.id);
+      }
+    }
   }
 
   completed(todoId: string, nextId: string) {
@@ -153,7 +163,9 @@ export class Ledger {
     const { held, deletions } = this.parent(device, id);
     return (
       isLive(held) &&
-      (this.wasWiped || deletions.some(deletion => order(held, deletion) > 0))
+      (this.wasWiped ||
+        this.keptByRestore.has(id) ||
+        deletions.some(deletion => order(held, deletion) > 0))
     );
   }
 

@@ -17,9 +17,10 @@ async function backUp({ app, backups }) {
   backups.push((await makeBackup(app)).parts.join(''));
 }
 
-async function restoreFile({ app, device, dice, backups }) {
+async function restoreFile({ app, device, dice, ledger, backups }) {
   if (backups.length > 0) {
     const { backup } = await open(device, dice.pick(backups), 'backup.json');
+    ledger.restored(device, backup.records);
     await restoreBackup(app, backup);
   }
 }
