@@ -86,6 +86,9 @@ export class Ledger {
   /** Takes in what sync wrote, which may make up a version only for a few reasons. */
   noteSyncWrites(device) {
     this.take(device, (row, before) => {
+      if (this.resumesRepeat(device, row, before)) {
+        return;
+      }
       if (!before) {
         const source = this.versionsOf(`note ${row.conflictOf}`).find(
           ({ body, deletedAt }) => body === row.body && deletedAt === null,
@@ -157,6 +160,24 @@ export class Ledger {
       held: this.held.get(`${device.name} ${key}`),
       deletions: this.versionsOf(key).filter(version => !isLive(version)),
     };
+  }
+
+  /** A next todo that one device took back is made again, with its contents, when another's tick stands. */
+  private resumesRepeat(device, row, before) {
+    const nextId =
+      row.type === 'todo'
+        ? before?.deletedWith === row.id && row.id
+        : row.todoId;
+    const [tickedId] =
+      [...this.nextRepeats].find(([, id]) => id === nextId) ?? [];
+    const ticked = this.held.get(`${device.name} todo ${tickedId}`);
+    return (
+      isLive(ticked) &&
+      ticked.done &&
+      this.versionsOf(`todo ${nextId}`).some(
+        version => version.deletedWith === nextId,
+      )
+    );
   }
 
   private isRevived(device, id: string) {
