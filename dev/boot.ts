@@ -1,4 +1,5 @@
-// The database's worker starts while the app's code is still loading.
-import './standIns/database';
+import { workerStarted } from './standIns/database';
 
-import('./main');
+document.fonts.forEach(font => font.load());
+// A worker needs the main thread to start, so it goes first. It then opens the database while the app's code loads.
+workerStarted.then(() => import('./main'));

@@ -6,12 +6,12 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { AppWindow, ChosenScheme } from './components/AppWindow';
-import { Spinner } from './components/Pending';
 import { useLaunch } from './hooks/startup/useLaunch';
 import { AppNavigator } from './navigation/AppNavigator';
 import { CrashGuard } from './navigation/CrashGuard';
 import { Startup } from './navigation/Startup';
 import type { Ports } from './ports/Ports';
+import { OpeningScreen } from './screens/Opening/OpeningScreen';
 import { RecoveryScreen } from './screens/Recovery/RecoveryScreen';
 
 export function App({ ports }: { ports: Ports }): ReactElement {
@@ -20,7 +20,7 @@ export function App({ ports }: { ports: Ports }): ReactElement {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <AppWindow>
-          {launch.status === 'opening' && <Spinner />}
+          {launch.status === 'opening' && <OpeningScreen />}
           {launch.status === 'failed' && (
             <RecoveryScreen
               title="Your data didn’t open"

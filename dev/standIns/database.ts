@@ -8,6 +8,7 @@ const sqlite = wrap<SqliteWorker>(
   new Worker(new URL('./sqliteWorker.ts', import.meta.url), { type: 'module' }),
 );
 
+export const workerStarted: Promise<void> = sqlite.ping();
 const firstTry = sqlite.open(deviceKey);
 let isFirstTryUsed = false;
 

@@ -28,6 +28,8 @@ const takeLock = (name: string): Promise<boolean> =>
   });
 
 const worker = {
+  ping: (): void => undefined,
+
   /** False when another tab has this device open. */
   async open(name: string): Promise<boolean> {
     if (!opened && (await takeLock(name))) {
@@ -39,6 +41,8 @@ const worker = {
       db.exec(
         'pragma locking_mode = exclusive; pragma journal_mode = wal; pragma synchronous = full; pragma temp_store = memory',
       );
+      // A page never closes its database, so each start reads the whole log.
+      db.exec('pragma wal_autocheckpoint = 128');
       opened = { pool, db };
     }
     return opened !== undefined;

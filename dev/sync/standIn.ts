@@ -1,4 +1,5 @@
 import { wrap } from 'comlink';
+import { once } from 'es-toolkit/function';
 import { delay } from 'es-toolkit/promise';
 import { Emitter } from '../../src/domain/emitter';
 import type { Ports } from '../../src/ports/Ports';
@@ -14,8 +15,12 @@ export const icloud = createSwitch<
 export const icloudAccount = createSwitch<Account>('icloudAccount', 'first');
 
 // The records stay in a worker, off the app's thread and heap, and load at the first call.
-const worker = wrap<IcloudWorker>(
-  new Worker(new URL('./icloudWorker.ts', import.meta.url), { type: 'module' }),
+const worker = once(() =>
+  wrap<IcloudWorker>(
+    new Worker(new URL('./icloudWorker.ts', import.meta.url), {
+      type: 'module',
+    }),
+  ),
 );
 
 const hints = new Emitter();
@@ -46,7 +51,7 @@ async function call<T>(
 
 /** As when someone deletes the app's data in their iCloud settings, for both accounts. */
 export async function eraseIcloud(): Promise<void> {
-  await worker.erase();
+  await worker().erase();
   silentPushes.postMessage(null);
   hint();
 }
@@ -54,10 +59,10 @@ export async function eraseIcloud(): Promise<void> {
 export const syncPorts: Pick<Ports, 'syncStore' | 'onSyncHint'> = {
   syncStore: {
     pull: (since, storeId) =>
-      call(account => worker.pull(account, since, storeId)),
+      call(account => worker().pull(account, since, storeId)),
     async push(records, storeId) {
       const results = await call(account =>
-        worker.push(account, records, storeId, icloud.get() === 'full'),
+        worker().push(account, records, storeId, icloud.get() === 'full'),
       );
       if (results.some(result => result.outcome === 'saved')) {
         silentPushes.postMessage(null);

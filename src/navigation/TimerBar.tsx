@@ -3,6 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Digits } from '../components/Digits';
 import { Icon } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
 import { layout } from '../components/layout';
@@ -10,10 +11,11 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { PHASE_NAMES } from '../constants/timer';
 import { RADIUS, SPACE, TOUCH_TARGET, WIDTH } from '../constants/tokens';
-import { countdownText, joinDetails, spokenCountdown } from '../domain/wording';
+import { joinDetails, spokenCountdown } from '../domain/wording';
+import { useCountdown } from '../hooks/useCountdown';
 import { useProject } from '../hooks/useProject';
 import { themedStyles } from '../hooks/useTheme';
-import { useCountdown, useTimerControls } from '../hooks/useTimer';
+import { useTimerControls } from '../hooks/useTimer';
 import type { StartedTimer } from '../types/timer';
 
 function Readout({
@@ -23,10 +25,10 @@ function Readout({
   label: string;
   onPress(): void;
 }): ReactElement {
-  const { leftSec } = useCountdown(true);
+  const spoken = useCountdown(true, spokenCountdown);
   return (
     <Touchable
-      aria-label={`${spokenCountdown(leftSec)}, ${label}`}
+      aria-label={`${spoken}, ${label}`}
       onPress={onPress}
       style={[layout.row, useStyles().readout]}
     >
@@ -46,7 +48,7 @@ function Readout({
         maxFontSizeMultiplier={1.5}
         style={layout.tabular}
       >
-        {countdownText(leftSec)}
+        <Digits isShown />
       </Text>
     </Touchable>
   );

@@ -22,7 +22,15 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     marginBottom: SPACE.sm,
   },
-  digits: { ...TYPE.figure, fontVariant: ['tabular-nums'] },
+  digits: {
+    ...TYPE.figure,
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    overflow: 'hidden',
+    textAlign: 'center',
+    fontVariant: ['tabular-nums'],
+  },
   controls: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -8,6 +8,7 @@ import { createQueue } from '../../domain/queue';
 import { INITIAL_TIMER, transition } from '../../domain/timer';
 import type { Ports } from '../../ports/Ports';
 import type { Draft, FocusSession } from '../../types/records';
+import type { Subscribe } from '../../types/subscription';
 import {
   timerStateSchema,
   type FocusTarget,
@@ -17,6 +18,7 @@ import {
 import type { SettingsService } from '../SettingsService';
 import { readStored, writeStored } from '../storedValue';
 import { PhaseAlerts } from './PhaseAlerts';
+import { secondTicks } from './secondTicks';
 
 const STORAGE_KEY = 'timer';
 
@@ -41,6 +43,7 @@ async function saveOnce(
 export class TimerService {
   readonly state = new Watched<TimerState>(INITIAL_TIMER);
   readonly alerts: PhaseAlerts;
+  readonly onSecond: Subscribe;
   private readonly enqueue = createQueue();
   private stored: TimerState = INITIAL_TIMER;
 
@@ -50,6 +53,10 @@ export class TimerService {
     private readonly ports: Pick<Ports, 'storage' | 'clock' | 'notifier'>,
   ) {
     this.alerts = new PhaseAlerts(ports.notifier);
+    this.onSecond = secondTicks(this.state, ports.clock, () =>
+      // The clock watch tries again, and says so if that fails too.
+      this.send({ type: 'settle' }).catch(() => undefined),
+    );
   }
 
   async load(): Promise<void> {

@@ -1,34 +1,32 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import { Digits } from '../../../components/Digits';
 import { Text } from '../../../components/Text';
 import { PHASE_NAMES } from '../../../constants/timer';
-import {
-  clockTime,
-  countdownText,
-  spokenCountdown,
-} from '../../../domain/wording';
+import { clockTime, spokenCountdown } from '../../../domain/wording';
+import { useCountdown } from '../../../hooks/useCountdown';
 import { useIsWide, usePaneWidth } from '../../../hooks/useLayout';
 import { useServices } from '../../../hooks/useStore';
 import { useColors } from '../../../hooks/useTheme';
-import { useCountdown } from '../../../hooks/useTimer';
 import type { TimeZone } from '../../../ports/Clock';
 import type { TimerState } from '../../../types/timer';
 import { styles } from '../TimerScreen.styles';
 
 const STROKE = 12;
+/** The ring is redrawn only when it has shortened by this many points. */
+const RING_STEP = 2;
 const MARGINS = 88;
 
-/** `length` is in whole points, so that the ring is redrawn only when it visibly changes. */
-const Ring = memo(function Arc({
-  size,
-  length,
-}: {
-  size: number;
-  length: number;
-}): ReactElement {
+function Ring({ size }: { size: number }): ReactElement {
   const colors = useColors();
+  const steps = Math.ceil((Math.PI * (size - STROKE)) / RING_STEP);
+  const length = useCountdown(
+    useIsFocused(),
+    (leftSec, plannedSec) =>
+      RING_STEP * Math.ceil((steps * leftSec) / plannedSec),
+  );
   const middle = size / 2;
   const circle = {
     cx: middle,
@@ -51,27 +49,24 @@ const Ring = memo(function Arc({
       </Svg>
     </View>
   );
-});
+}
 
-/** The only part of the screen that a tick redraws. */
 function Countdown({ size }: { size: number }): ReactElement {
-  const { leftSec, plannedSec } = useCountdown(useIsFocused());
+  const isShown = useIsFocused();
   const fontSize = Math.round(size * 0.22);
+  const box = { width: size, height: Math.round(fontSize * 1.25) };
+  // Out of the flow and of a fixed size, so that a tick lays out nothing else.
   return (
-    <>
-      <Ring
-        size={size}
-        length={Math.ceil((Math.PI * (size - STROKE) * leftSec) / plannedSec)}
-      />
+    <View style={box}>
       <Text
         role="timer"
-        aria-label={spokenCountdown(leftSec)}
+        aria-label={useCountdown(isShown, spokenCountdown)}
         allowFontScaling={false}
-        style={[styles.digits, { fontSize, lineHeight: fontSize * 1.25 }]}
+        style={[styles.digits, box, { fontSize, lineHeight: box.height }]}
       >
-        {countdownText(leftSec)}
+        <Digits isShown={isShown} />
       </Text>
-    </>
+    </View>
   );
 }
 
@@ -93,6 +88,7 @@ export function Dial({ timer }: { timer: TimerState }): ReactElement {
   const size = Math.min(useIsWide() ? 380 : 256, usePaneWidth() - MARGINS);
   return (
     <View style={[styles.ring, { width: size, height: size }]}>
+      <Ring size={size} />
       <Text variant="row" tone="accent" maxFontSizeMultiplier={1.5}>
         {PHASE_NAMES[timer.phase]}
       </Text>
