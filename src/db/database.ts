@@ -1,12 +1,12 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import { createQueue } from '../domain/queue';
+import { createSharedQueue } from '../domain/queue';
 import type { SqlDriver, SqlValue } from '../ports/SqlDriver';
 import { migrate } from './migrations/migrate';
 
 /** What repositories query through. */
 export type Db = SqliteRemoteDatabase;
 
-/** Jobs run one at a time, so calling either method from inside a job deadlocks. */
+/** A transaction runs alone, in its turn, so calling either method from inside a job can deadlock. */
 export interface Database {
   read<T>(job: (db: Db) => PromiseLike<T>): Promise<T>;
   transaction<T>(job: (db: Db) => Promise<T>): Promise<T>;
@@ -25,7 +25,7 @@ const connect = (driver: SqlDriver): Db =>
 
 export async function openDatabase(driver: SqlDriver): Promise<Database> {
   const db = connect(driver);
-  const enqueue = createQueue();
+  const { shared, alone } = createSharedQueue();
   try {
     await migrate(db);
   } catch (error) {
@@ -34,9 +34,9 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
   }
 
   return {
-    read: job => enqueue(() => job(db)),
+    read: job => shared(() => job(db)),
     transaction: job =>
-      enqueue(async () => {
+      alone(async () => {
         await driver.run('begin immediate', []);
         try {
           const result = await job(db);

@@ -10,6 +10,25 @@ export function createQueue(): Queue {
   };
 }
 
+/** As a queue, except that shared jobs in a row run together. */
+export function createSharedQueue(): Record<'shared' | 'alone', Queue> {
+  const ignore = (): void => undefined;
+  let lastAlone = Promise.resolve();
+  let everything = lastAlone;
+  return {
+    shared(job) {
+      const result = lastAlone.then(job);
+      everything = Promise.allSettled([everything, result]).then(ignore);
+      return result;
+    },
+    alone(job) {
+      const result = everything.then(job);
+      everything = lastAlone = result.then(ignore, ignore);
+      return result;
+    },
+  };
+}
+
 /** Runs the job once for all the calls made before it starts, and never twice at a time. */
 export function coalesced(
   job: () => Promise<void>,
