@@ -112,9 +112,11 @@ test('at any later time, the widgets show what the app would if it were opened',
       });
       const { app, clock } = device;
       await app.settings.set('weekStart', given.weekStart);
-      await addSession(device, dayAt(clock.now(), clock), 7);
+      // A session is added at the start of its day, and must be over by now.
+      const recentDay = () => dayAt(clock.now() - 100 * 60_000, clock);
+      await addSession(device, recentDay(), 7);
       clock.advance({ minutes: given.startMin });
-      await addSession(device, dayAt(clock.now(), clock), 40);
+      await addSession(device, recentDay(), 40);
       if (given.isRunning) {
         await app.timer.send({ type: 'start' });
       }

@@ -1,12 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, type Glyph } from '../Icon';
 import { IconTile } from '../IconTile';
 import { layout } from '../layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useStyles } from './Settings.styles';
+
+const NARROWEST_NAME = 88;
 
 interface Naming {
   label: string;
@@ -17,8 +19,9 @@ interface Naming {
 }
 
 function RowName({ label, detail, glyph, color }: Naming): ReactElement {
+  const flexBasis = NARROWEST_NAME * useWindowDimensions().fontScale;
   return (
-    <View style={useStyles().naming}>
+    <View style={[useStyles().naming, { flexBasis }]}>
       {glyph && <IconTile glyph={glyph} color={color} size={36} />}
       <View style={layout.lines}>
         <Text variant="row">{label}</Text>

@@ -17,7 +17,7 @@ export const useStyles = themedStyles(colors => ({
   naming: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 88,
+
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
