@@ -70,12 +70,14 @@ function entryAt(at: Instant, facts: TimelineFacts): WidgetEntry {
 export function widgetTimeline(
   facts: TimelineFacts,
 ): [WidgetEntry, ...WidgetEntry[]] {
-  const { now, zone, settings, totals, timer } = facts;
+  const { now, zone, settings, timer } = facts;
   const today = dayAt(now, zone);
   // After a flight west, a day that is still to come can have sessions.
   const days = [
     today,
-    ...totals.map(({ day }) => day).filter(day => day > today),
+    ...totalsAt(Infinity, facts)
+      .map(({ day }) => day)
+      .filter(day => day > today),
   ];
   const moments = new Set([
     now + STALE_AFTER_MS,

@@ -167,7 +167,7 @@ export class Ledger {
     const nextId =
       row.type === 'todo'
         ? before?.deletedWith === row.id && row.id
-        : row.todoId;
+        : (row.todoId ?? before?.deletedWith);
     const [tickedId] =
       [...this.nextRepeats].find(([, id]) => id === nextId) ?? [];
     const ticked = this.held.get(`${device.name} todo ${tickedId}`);
