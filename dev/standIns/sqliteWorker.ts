@@ -9,6 +9,8 @@ import type { SqlValue } from '../../src/ports/SqlDriver';
 const LOCK_WAIT_MS = 3000;
 const FILE = '/furrow.db';
 
+// It warns that its other file system, which needs special headers, is unavailable.
+Object.assign(globalThis, { sqlite3ApiConfig: { warn: () => undefined } });
 const loading = loadSqlite({
   print: () => undefined,
   printErr: () => undefined,

@@ -2,13 +2,25 @@ import { deburr } from 'es-toolkit/string';
 
 const BEYOND_ASCII = /[^\0-~]/;
 
+/** Unicode's stream-safe format allows thirty accents in a row. */
+const ACCENT_PILE = /(\p{M}{30})(?=\p{M})/gu;
+
+/** Normalising sorts each run of accents, in quadratic time, so a joiner breaks up longer ones. */
+export const normalized = (
+  text: string,
+  form: 'NFC' | 'NFD' | 'NFKC',
+): string =>
+  BEYOND_ASCII.test(text)
+    ? text.replace(ACCENT_PILE, '$1\u034f').normalize(form)
+    : text;
+
 /**
  * Drops accents, case and the curl that iOS gives apostrophes. Upper case,
  * because lowering Σ depends on its place in the word.
  */
 export const fold = (text: string): string =>
   BEYOND_ASCII.test(text)
-    ? deburr(text.normalize('NFD')).toUpperCase().replaceAll('’', "'")
+    ? deburr(normalized(text, 'NFD')).toUpperCase().replaceAll('’', "'")
     : text.toUpperCase();
 
 export const filledLines = (text: string): string[] =>

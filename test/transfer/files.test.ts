@@ -234,3 +234,11 @@ test.each([
     );
   },
 );
+
+test('a letter under half a million accents is read whole', () => {
+  const { projects } = read(
+    `- [ ] Sow\n  a${'\u0301\u0316'.repeat(250_000)}`,
+    'Garden.md',
+  );
+  expect(JSON.stringify(projects).match(/\u0316/g)).toHaveLength(250_000);
+});

@@ -1,5 +1,6 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { UserError } from '../../types/errors';
+import { normalized } from '../text';
 
 export function decodeText(bytes: Uint8Array): string {
   try {
@@ -16,16 +17,17 @@ export function decodeText(bytes: Uint8Array): string {
 
 /** Evens out what differs unseen between systems, so that equal text derives equal ids. */
 export const tidy = (text: string): string =>
-  text
-    .replace(/\r\n?/g, '\n')
-    .replace(/\u00a0/g, ' ')
-    .replace(/\0/g, '')
-    .normalize('NFC');
+  normalized(
+    text
+      .replace(/\r\n?/g, '\n')
+      .replace(/\u00a0/g, ' ')
+      .replace(/\0/g, ''),
+    'NFC',
+  );
 
 /** A column's name or a fixed value, whatever its case, spacing and punctuation. */
 export const keyword = (text: string): string =>
-  text
-    .normalize('NFKC')
+  normalized(text, 'NFKC')
     .toLowerCase()
     .replace(/[^a-z0-9]/g, '');
 

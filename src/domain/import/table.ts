@@ -1,6 +1,7 @@
 import { takeWhile } from 'es-toolkit/array';
 import Papa from 'papaparse';
 import { UserError } from '../../types/errors';
+import { normalized } from '../text';
 import { keyword } from './fileText';
 
 const DELIMITERS = [',', ';', '\t'];
@@ -60,8 +61,7 @@ export const rowOf = (cells: string[], { names }: Header): Row => ({
 /** NaN unless the cell is a number, as a person or a spreadsheet writes one. Empty is zero. */
 export const numberIn = (cell: string): number =>
   Number(
-    cell
-      .normalize('NFKC')
+    normalized(cell, 'NFKC')
       .replace(/^(?:−(.+)|(.+)-|\((.+)\))$/, '-$1$2$3')
       .replace(',', '.'),
   );
