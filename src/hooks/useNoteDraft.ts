@@ -37,7 +37,7 @@ function followStore(
 }
 
 /** Keeps a note open for typing while the component is mounted. */
-export function useNoteDraft(address: NoteAddress): [DraftState, NoteDraft] {
+export function useNoteDraft(address: NoteAddress): NoteDraft {
   const { noteDrafts, records } = useServices();
   const [draft] = useState(() => noteDrafts.open(address));
 
@@ -57,5 +57,9 @@ export function useNoteDraft(address: NoteAddress): [DraftState, NoteDraft] {
 
   useOnBackground(useCallback(() => draft.flush(), [draft]));
 
-  return [useSyncExternalStore(draft.state.subscribe, draft.state.get), draft];
+  return draft;
 }
+
+/** Redraws its component at each keystroke. */
+export const useDraftState = ({ state }: NoteDraft): DraftState =>
+  useSyncExternalStore(state.subscribe, state.get);

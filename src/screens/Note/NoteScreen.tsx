@@ -9,7 +9,6 @@ import { layout } from '../../components/layout';
 import { DraftNotices } from '../../components/Note/DraftNotices';
 import { Notice } from '../../components/Notice';
 import { Spinner } from '../../components/Pending';
-import { ProjectChip } from '../../components/Project/ProjectChip';
 import { Apron } from '../../components/Screen/Apron';
 import { Screen, useGutters } from '../../components/Screen/Screen';
 import { useScreenDiscardGuard } from '../../components/Sheet/useDiscardGuard';
@@ -17,20 +16,21 @@ import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDelete } from '../../hooks/useDelete';
-import { useNoteDraft } from '../../hooks/useNoteDraft';
-import { NoteDraft, type DraftState } from '../../services/notes/NoteDraft';
+import { useDraftState, useNoteDraft } from '../../hooks/useNoteDraft';
+import { NoteDraft } from '../../services/notes/NoteDraft';
 import { fields } from '../../types/fields';
 import type { ScreenProps } from '../../types/routes';
 import { HideKeyboardButton } from './components/HideKeyboardButton';
+import { NoteHome } from './components/NoteHome';
 import { useStyles } from './NoteScreen.styles';
 
 interface EditorProps {
-  state: DraftState;
   draft: NoteDraft;
   isNew?: boolean;
 }
 
-function Editor({ state, draft, isNew }: EditorProps): ReactElement {
+function Editor({ draft, isNew }: EditorProps): ReactElement {
+  const state = useDraftState(draft);
   const styles = useStyles();
   const gutters = useGutters();
   const run = useAction();
@@ -43,8 +43,6 @@ function Editor({ state, draft, isNew }: EditorProps): ReactElement {
       'The title is too long to save. The note’s text is saved.',
   );
 
-  const moveTo = (projectId: string | null): Promise<boolean> =>
-    run(() => draft.moveTo(projectId));
   const canType = isNew || status === 'ready' || status === 'failed';
 
   return (
@@ -87,12 +85,7 @@ function Editor({ state, draft, isNew }: EditorProps): ReactElement {
             style={[styles.inset, styles.body]}
           />
           <View style={[layout.row, styles.inset, styles.footer]}>
-            <ProjectChip
-              title="Move to project"
-              selectedId={address.projectId}
-              onPick={moveTo}
-              none={{ label: 'Quick notes', onPick: () => moveTo(null) }}
-            />
+            <NoteHome draft={draft} projectId={address.projectId} />
             {stored && status === 'ready' && (
               <Text variant="caption" tone="muted">
                 {draft.isSaved ? 'Saved' : 'Saving…'}
@@ -113,7 +106,7 @@ export function NoteScreen({
 }: ScreenProps<'Note'>): ReactElement {
   const { goBack } = useAppNavigation();
   const remove = useDelete();
-  const [state, draft] = useNoteDraft({
+  const draft = useNoteDraft({
     id: params.id,
     projectId: params.projectId,
     todoId: null,
@@ -138,7 +131,7 @@ export function NoteScreen({
         actions={[{ label: 'Delete note', glyph: Trash, onPress: deleteNote }]}
       >
         <Apron />
-        <Editor state={state} draft={draft} isNew={params.isNew} />
+        <Editor draft={draft} isNew={params.isNew} />
       </Screen>
     </KeyboardAvoidingView>
   );

@@ -4,16 +4,17 @@ import { Input } from '../../../components/Form/Input';
 import { DraftNotices } from '../../../components/Note/DraftNotices';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { todoNoteId } from '../../../domain/ids';
-import { useNoteDraft } from '../../../hooks/useNoteDraft';
+import { useDraftState, useNoteDraft } from '../../../hooks/useNoteDraft';
 import type { Todo } from '../../../types/records';
 import { styles } from '../TodoScreen.styles';
 
 export function TodoNote({ todo }: { todo: Todo }): ReactElement {
-  const [state, draft] = useNoteDraft({
+  const draft = useNoteDraft({
     id: todoNoteId(todo.id),
     projectId: todo.projectId,
     todoId: todo.id,
   });
+  const state = useDraftState(draft);
   return (
     <>
       <SectionHeading>Note</SectionHeading>
