@@ -138,6 +138,7 @@ test('Undo and Recently Deleted bring back exactly what went', async ({
   await app.button('Cancel').waitFor();
   await app.finish('Delete');
 
+  await app.text('Project deleted').waitFor();
   await app.moveClock(29 * 24 * 60);
   await app.restart();
   await app.go('Settings');

@@ -37,7 +37,14 @@ export class App {
     return this;
   }
 
+  /** As on a phone, the app leaves the front first. The snapshot that it then takes waits behind every write. */
   async restart() {
+    await this.setInBackground(false);
+    await this.set('widgetSnapshotMs', null);
+    await this.setInBackground(true);
+    await this.page.waitForFunction(
+      () => window.furrow.get('widgetSnapshotMs') !== null,
+    );
     await this.page.reload();
     await this.tab('Home').waitFor();
   }
