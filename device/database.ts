@@ -21,6 +21,9 @@ export async function openDatabase(): Promise<SqlDriver> {
     async run(sql, params) {
       await db.execute(sql, params);
     },
+    async runBatch(statements) {
+      await db.executeBatch(statements);
+    },
     query: async (sql, params) =>
       (await db.executeRaw(sql, params)).rawRows as SqlValue[][],
     close: async () => db.close(),

@@ -39,6 +39,11 @@ export async function openDatabase(): Promise<SqlDriver> {
     async run(sql, params) {
       await query(sql, params);
     },
+    async runBatch(statements) {
+      refuseIfFull();
+      refuseIfUnreadable();
+      await sqlite.runBatch(statements);
+    },
     // The worker owns the files for as long as the page lives.
     close: async () => undefined,
   };

@@ -3,7 +3,7 @@ import loadSqlite, {
   type SAHPoolUtil,
 } from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
-import type { SqlValue } from '../../src/ports/SqlDriver';
+import type { SqlStatement, SqlValue } from '../../src/ports/SqlDriver';
 
 /** Long enough for the page that was just reloaded to let go. */
 const LOCK_WAIT_MS = 3000;
@@ -29,6 +29,13 @@ const takeLock = (name: string): Promise<boolean> =>
       .catch(() => resolve(false));
   });
 
+function getDatabase(): Database {
+  if (!opened) {
+    throw new Error('The database is not open.');
+  }
+  return opened.db;
+}
+
 const worker = {
   ping: (): void => undefined,
 
@@ -51,15 +58,20 @@ const worker = {
   },
 
   query(sql: string, bind: SqlValue[]): SqlValue[][] {
-    if (!opened) {
-      throw new Error('The database is not open.');
-    }
-    return opened.db.exec({
+    return getDatabase().exec({
       sql,
       bind,
       rowMode: 'array',
       returnValue: 'resultRows',
     }) as SqlValue[][];
+  },
+
+  runBatch(statements: SqlStatement[]): void {
+    getDatabase().transaction(db => {
+      for (const [sql, bind] of statements) {
+        db.exec({ sql, bind });
+      }
+    });
   },
 
   async erase(): Promise<void> {

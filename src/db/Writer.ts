@@ -1,4 +1,3 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { chunk } from 'es-toolkit/array';
 import type { Placed } from '../domain/ordering';
 import { LOWEST_STAMP, nextStamp, withSeen } from '../domain/versions';
@@ -14,24 +13,24 @@ import {
   type RecordTable,
 } from './recordKinds';
 import {
-  dropFromSearch,
   indexForSearch,
+  restoreSearchEntries,
   trackProjectActivity,
 } from './repositories/derivedRepository';
 import {
   applyPositions,
   getLiveRecord,
-  getRecords,
+  hasRecords,
   ORDERED_KINDS,
 } from './repositories/recordRepository';
 import {
   getVersions,
-  queueRows,
   sendBefore,
   setEntries,
   setVersions,
   type Entry,
 } from './repositories/versionRepository';
+import { buildRevisionStatements, type Revision } from './revisions';
 
 /** Small enough that preparing one batch never holds up a frame for long. */
 const BATCH_SIZE = 500;
@@ -48,14 +47,6 @@ export interface Change {
   /** Whether the change left something to send. */
   unsent: boolean;
 }
-
-/** New values, or columns to take them from. */
-export type Revision = Partial<
-  Record<
-    'deletedAt' | 'deletedWith' | 'projectId' | 'deletedProjectId',
-    SQLWrapper | Instant | null
-  >
->;
 
 /** Two versions of one record. */
 export interface Contest<K extends RecordKind> {
@@ -153,31 +144,26 @@ export class Writer {
     );
   }
 
-  /**
-   * Sets some columns of every matching record as its newest version, and
-   * returns their ids. The rows stay in SQLite, so thousands cost little.
-   * Nothing is validated: it is for deleting, restoring and relinking.
-   */
-  async revise(
-    kind: RecordKind,
-    where: SQL | undefined,
-    changes: Revision,
-  ): Promise<string[]> {
-    const { table } = recordKinds[kind];
-    const revised = await this.db
-      .update(table)
-      .set({
-        ...changes,
-        updatedAt: sql`max(${this.now}, updatedAt + 1)`,
-        writerId: this.writerId,
-      })
-      .where(where)
-      .returning({ id: table.id });
-    const ids = revised.map(({ id }) => id as string);
-    if (ids.length > 0) {
-      await this.followRevision(kind, ids, Boolean(changes.deletedAt));
+  /** Applies `revisions` in order. */
+  async revise(revisions: readonly Revision[]): Promise<void> {
+    for (const revision of revisions) {
+      const { kind, where, changes } = revision;
+      if (!(await hasRecords(this.db, kind, where))) {
+        continue;
+      }
+      if (changes.deletedAt === null) {
+        await restoreSearchEntries(this.db, kind, where);
+      }
+      for (const statement of buildRevisionStatements(
+        revision,
+        this.now,
+        this.writerId,
+      )) {
+        await this.db.run(statement);
+      }
+      this.change.kinds.add(kind);
+      this.change.unsent = true;
     }
-    return ids;
   }
 
   /** Stores valid records under the stamps they already carry. */
@@ -234,31 +220,6 @@ export class Writer {
         this.change.kinds.add(placed);
       }
     }
-  }
-
-  private async followRevision(
-    kind: RecordKind,
-    ids: string[],
-    areDeleted: boolean,
-  ): Promise<void> {
-    if (kind === 'note') {
-      // A note must also list its new stamp among those that it has seen.
-      const notes = await getRecords(this.db, kind, ids);
-      await this.put(
-        kind,
-        notes.map(note => ({ ...note, seen: withSeen(note.seen, note) })),
-        'local',
-      );
-      return;
-    }
-    await queueRows(this.db, kind, ids);
-    if (recordKinds[kind].searchText) {
-      await (areDeleted
-        ? dropFromSearch(this.db, ids)
-        : indexForSearch(this.db, kind, await getRecords(this.db, kind, ids)));
-    }
-    this.change.kinds.add(kind);
-    this.change.unsent = true;
   }
 
   private async stampAndPut<K extends RecordKind>(

@@ -10,11 +10,14 @@ import type { Db } from './database';
 
 // Lists travel as one JSON parameter: one round trip, and no limit on their length.
 
+/** `values` is a list, or a subquery with one column. */
 export const isAnyOf = (
   column: SQLWrapper,
-  values: readonly (string | number)[],
+  values: readonly (string | number)[] | SQL,
 ): SQL =>
-  sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+  Array.isArray(values)
+    ? sql`${column} in (select value from json_each(${JSON.stringify(values)}))`
+    : sql`${column} in (${values})`;
 
 /** Rows come back as JSON too, since a driver spends more on each value than SQLite does. */
 export async function selectRows<C extends Record<string, SQLiteColumn>>(

@@ -1,15 +1,26 @@
+import type { SQL } from 'drizzle-orm';
+import { SQLiteAsyncDialect } from 'drizzle-orm/sqlite-core';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { createSharedQueue } from '../domain/queue';
-import type { SqlDriver, SqlValue } from '../ports/SqlDriver';
+import type { SqlDriver, SqlStatement, SqlValue } from '../ports/SqlDriver';
 import { migrate } from './migrations/migrate';
 
 /** What repositories query through. */
 export type Db = SqliteRemoteDatabase;
 
-/** A transaction runs alone, in its turn, so calling either method from inside a job can deadlock. */
+/** A transaction runs alone, in its turn, so calling any method from inside a job can deadlock. */
 export interface Database {
   read<T>(job: (db: Db) => PromiseLike<T>): Promise<T>;
   transaction<T>(job: (db: Db) => Promise<T>): Promise<T>;
+  /** A transaction that reads nothing back, so SQLite can run all of it while the JavaScript thread renders. */
+  runBatch(statements: readonly SQL[]): Promise<void>;
+}
+
+const dialect = new SQLiteAsyncDialect();
+
+function compileStatement(statement: SQL): SqlStatement {
+  const { sql, params } = dialect.sqlToQuery(statement);
+  return [sql, params as SqlValue[]];
 }
 
 const connect = (driver: SqlDriver): Db =>
@@ -35,6 +46,8 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
 
   return {
     read: job => shared(() => job(db)),
+    runBatch: statements =>
+      alone(() => driver.runBatch(statements.map(compileStatement))),
     transaction: job =>
       alone(async () => {
         await driver.run('begin immediate', []);

@@ -3,6 +3,7 @@ import { newId } from '../domain/ids';
 import type { Clock } from '../ports/Clock';
 import type { Subscribe } from '../types/subscription';
 import type { Database } from './database';
+import { buildRevisionStatements, type Revision } from './revisions';
 import { Writer, type Change } from './Writer';
 
 export interface RecordStore {
@@ -11,6 +12,8 @@ export interface RecordStore {
   read: Database['read'];
   /** One transaction. Inside it, read through `writer.db`. */
   write<T>(job: (writer: Writer) => Promise<T>): Promise<T>;
+  /** Applies `revisions` in one transaction and one round trip. */
+  revise(revisions: readonly Revision[]): Promise<void>;
   /** Fires after each commit that changed something. */
   onChange: Subscribe<Change>;
 }
@@ -36,6 +39,18 @@ export function createRecordStore(
         changes.emit(change);
       }
       return result;
+    },
+    async revise(revisions) {
+      const now = clock.now();
+      await database.runBatch(
+        revisions.flatMap(revision =>
+          buildRevisionStatements(revision, now, writerId),
+        ),
+      );
+      changes.emit({
+        kinds: new Set(revisions.map(({ kind }) => kind)),
+        unsent: true,
+      });
     },
   };
 }

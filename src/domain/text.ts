@@ -14,13 +14,19 @@ export const normalized = (
     ? text.replace(ACCENT_PILE, '$1\u034f').normalize(form)
     : text;
 
+/** The letters and accents that `deburr` changes in decomposed text. It is too slow to pass a whole long note. */
+const DEBURRED_RUN = /[\u00c0-\u017f\u0300-\u036f\u20d0-\u20ff\ufe20-\ufe2f]+/g;
+
 /**
  * Drops accents, case and the curl that iOS gives apostrophes. Upper case,
  * because lowering Σ depends on its place in the word.
  */
 export const fold = (text: string): string =>
   BEYOND_ASCII.test(text)
-    ? deburr(normalized(text, 'NFD')).toUpperCase().replaceAll('’', "'")
+    ? normalized(text, 'NFD')
+        .replace(DEBURRED_RUN, deburr)
+        .toUpperCase()
+        .replaceAll('’', "'")
     : text.toUpperCase();
 
 export const filledLines = (text: string): string[] =>

@@ -60,6 +60,8 @@ export function useNoteDraft(address: NoteAddress): NoteDraft {
   return draft;
 }
 
-/** Redraws its component at each keystroke. */
-export const useDraftState = ({ state }: NoteDraft): DraftState =>
-  useSyncExternalStore(state.subscribe, state.get);
+/** Re-renders its component only when the value that `select` returns changes. */
+export const useDraftSelector = <T>(
+  { state }: NoteDraft,
+  select: (state: DraftState) => T,
+): T => useSyncExternalStore(state.subscribe, () => select(state.get()));

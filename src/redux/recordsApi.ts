@@ -1,9 +1,15 @@
-import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import {
+  createApi,
+  fakeBaseQuery,
+  type SkipToken,
+} from '@reduxjs/toolkit/query/react';
+import { pick } from 'es-toolkit/object';
 import { RECORD_KINDS } from '../db/recordKinds';
 import type { ChangedKind } from '../db/Writer';
 import type { Services } from '../services/createServices';
 import type { AgendaRequest } from '../services/todos/TodoService';
 import type { Day } from '../types/fields';
+import type { Loadable } from '../types/loadable';
 import type { Settings } from '../types/settings';
 import type { ProjectFilter } from '../types/views';
 
@@ -120,22 +126,48 @@ export const recordsApi = createApi({
   }),
 });
 
-export const {
-  useAgendaQuery,
-  useDeletedQuery,
-  useFocusBreakdownQuery,
-  useFocusSummaryQuery,
-  useNotesQuery,
-  useProjectCountsQuery,
-  useProjectQuery,
-  useProjectsQuery,
-  useRecentProjectsQuery,
-  useResourcesQuery,
-  useSearchQuery,
-  useSessionsQuery,
-  useStepsQuery,
-  useStreaksQuery,
-  useTemplatesQuery,
-  useTodoQuery,
-  useTodosQuery,
-} = recordsApi;
+interface QueryOptions {
+  skip?: boolean;
+  refetchOnMountOrArgChange?: boolean;
+}
+
+interface QueryResult<Result> extends Loadable<Result> {
+  /** As `data`, but never the result for a previous argument. */
+  currentData?: Result;
+}
+
+const selectFromResult = (result: QueryResult<unknown>): object =>
+  pick(result, ['data', 'currentData', 'isError']);
+
+/** Every write refetches several queries. Without the fetch status, only those whose data changed cause a render. */
+function omitFetchStatus<Result, Arg>(endpoint: {
+  Types: { ResultType: Result; QueryArg: Arg };
+  useQuery(arg: NoInfer<Arg> | SkipToken, options: object): unknown;
+}): (arg: Arg | SkipToken, options?: QueryOptions) => QueryResult<Result> {
+  return function useQuery(arg, options) {
+    return endpoint.useQuery(arg, {
+      ...options,
+      selectFromResult,
+    }) as QueryResult<Result>;
+  };
+}
+
+const { endpoints } = recordsApi;
+
+export const useAgendaQuery = omitFetchStatus(endpoints.agenda);
+export const useDeletedQuery = omitFetchStatus(endpoints.deleted);
+export const useFocusBreakdownQuery = omitFetchStatus(endpoints.focusBreakdown);
+export const useFocusSummaryQuery = omitFetchStatus(endpoints.focusSummary);
+export const useNotesQuery = omitFetchStatus(endpoints.notes);
+export const useProjectCountsQuery = omitFetchStatus(endpoints.projectCounts);
+export const useProjectQuery = omitFetchStatus(endpoints.project);
+export const useProjectsQuery = omitFetchStatus(endpoints.projects);
+export const useRecentProjectsQuery = omitFetchStatus(endpoints.recentProjects);
+export const useResourcesQuery = omitFetchStatus(endpoints.resources);
+export const useSearchQuery = omitFetchStatus(endpoints.search);
+export const useSessionsQuery = omitFetchStatus(endpoints.sessions);
+export const useStepsQuery = omitFetchStatus(endpoints.steps);
+export const useStreaksQuery = omitFetchStatus(endpoints.streaks);
+export const useTodoQuery = omitFetchStatus(endpoints.todo);
+export const useTodosQuery = omitFetchStatus(endpoints.todos);
+export const { useTemplatesQuery } = recordsApi;

@@ -42,6 +42,7 @@ async function standInForOpSqlite(beforeStatement: (sql: string) => void) {
   const driver = driverFor(await createSqlite(), beforeStatement);
   const db = {
     execute: driver.run,
+    executeBatch: driver.runBatch,
     executeRaw: async (sql, params) => ({
       rawRows: await driver.query(sql, params),
     }),

@@ -52,6 +52,19 @@ export function driverFor(
     run: async (sql, params) => {
       await query(sql, params);
     },
+    async runBatch(statements) {
+      await query('begin', []);
+      try {
+        for (const [sql, params] of statements) {
+          await query(sql, params);
+        }
+        await query('commit', []);
+      } catch (error) {
+        // After a kill, the relaunch has rolled back already.
+        await query('rollback', []).catch(() => {});
+        throw error;
+      }
+    },
     close: async () => {},
   };
 }

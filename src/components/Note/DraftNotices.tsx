@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useDraftSelector } from '../../hooks/useNoteDraft';
 import type { DraftState, NoteDraft } from '../../services/notes/NoteDraft';
 import { Chip } from '../Chip';
 import { Notice } from '../Notice';
@@ -12,21 +13,17 @@ const EVENT_MESSAGES: Record<NonNullable<DraftState['event']>, string> = {
 };
 
 /** What the user should know about the note they are typing. */
-export function DraftNotices({
-  state,
-  draft,
-}: {
-  state: DraftState;
-  draft: NoteDraft;
-}): ReactElement {
+export function DraftNotices({ draft }: { draft: NoteDraft }): ReactElement {
+  const status = useDraftSelector(draft, state => state.status);
+  const event = useDraftSelector(draft, state => state.event);
   return (
     <>
-      {state.status === 'unreadable' && (
+      {status === 'unreadable' && (
         <Notice tone="error" message="This note didn’t load. Nothing is lost.">
           <Chip label="Try again" onPress={() => draft.refresh()} />
         </Notice>
       )}
-      {state.status === 'failed' && (
+      {status === 'failed' && (
         <Notice
           tone="error"
           message="Couldn’t save this note. Your text is still here, and Furrow keeps trying."
@@ -34,7 +31,7 @@ export function DraftNotices({
           <Chip label="Try again" onPress={() => draft.flush()} />
         </Notice>
       )}
-      {state.event && <Notice message={EVENT_MESSAGES[state.event]} />}
+      {event && <Notice message={EVENT_MESSAGES[event]} />}
     </>
   );
 }

@@ -1,29 +1,10 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import { fold } from '../../domain/text';
-import { isAnyOf, upsertRows } from '../bulk';
+import { upsertRows } from '../bulk';
 import type { Db } from '../database';
 import { recordKinds, type RecordKind, type RecordOf } from '../recordKinds';
 import { projectActivity, searchEntries } from '../schema/derived';
-
-const DEFAULT_AUTOMERGE = 4;
-
-async function dropEntries(db: Db, ids: readonly string[]): Promise<void> {
-  await db.delete(searchEntries).where(isAnyOf(searchEntries.id, ids));
-}
-
-/** FTS5 merges some of its index for each row deleted. That is left to later writes, which spread it out. */
-export async function dropFromSearch(
-  db: Db,
-  ids: readonly string[],
-): Promise<void> {
-  const automerge = (segments: number): SQL =>
-    sql.raw(
-      `insert into search_index (search_index, rank) values ('automerge', ${segments})`,
-    );
-  await db.run(automerge(0));
-  await dropEntries(db, ids);
-  await db.run(automerge(DEFAULT_AUTOMERGE));
-}
+import { dropSearchEntries, findRecords } from './recordRepository';
 
 export async function indexForSearch<K extends RecordKind>(
   db: Db,
@@ -40,11 +21,27 @@ export async function indexForSearch<K extends RecordKind>(
       const { title, body = '' } = searchText(record);
       return { kind, id: record.id, title: fold(title), body: fold(body) };
     });
-  await dropEntries(
+  await dropSearchEntries(
     db,
     records.map(record => record.id),
   );
   await upsertRows(db, searchEntries, entries);
+}
+
+/** Indexes the deleted records that match `where` and have no search entry, before they are restored. */
+export async function restoreSearchEntries(
+  db: Db,
+  kind: RecordKind,
+  where: SQL | undefined,
+): Promise<void> {
+  const { table } = recordKinds[kind];
+  const hasNoEntry = sql`not exists (select 1 from search_entries e where e.id = ${table.id})`;
+  const records = await findRecords(db, kind, and(where, hasNoEntry));
+  await indexForSearch(
+    db,
+    kind,
+    records.map(record => ({ ...record, deletedAt: null })),
+  );
 }
 
 export async function trackProjectActivity<K extends RecordKind>(

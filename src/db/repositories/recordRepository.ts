@@ -8,6 +8,7 @@ import {
   type RecordOf,
   type RecordTable,
 } from '../recordKinds';
+import { searchEntries } from '../schema/derived';
 import { positions } from '../schema/records';
 
 export const ORDERED_KINDS: RecordKind[] = RECORD_KINDS.filter(
@@ -23,6 +24,17 @@ export async function findRecords<K extends RecordKind>(
   const table: RecordTable = recordKinds[kind].table;
   const from = sql`${table} where ${where ?? sql`true`}`;
   return (await selectRows(db, getTableColumns(table), from)) as RecordOf<K>[];
+}
+
+export async function hasRecords(
+  db: Db,
+  kind: RecordKind,
+  where: SQL | undefined,
+): Promise<boolean> {
+  const rows = await db.values(
+    sql`select 1 from ${recordKinds[kind].table} where ${where} limit 1`,
+  );
+  return rows.length > 0;
 }
 
 export const getRecords = <K extends RecordKind>(
@@ -41,13 +53,23 @@ export async function getLiveRecord<K extends RecordKind>(
   return record?.deletedAt === null ? record : null;
 }
 
+export async function dropSearchEntries(
+  db: Db,
+  ids: readonly string[],
+): Promise<void> {
+  await db.delete(searchEntries).where(isAnyOf(searchEntries.id, ids));
+}
+
 export async function dropRows(
   db: Db,
   kind: RecordKind,
   ids: readonly string[],
 ): Promise<void> {
-  const { table } = recordKinds[kind];
+  const { table, searchText } = recordKinds[kind];
   await db.delete(table).where(isAnyOf(table.id, ids));
+  if (searchText) {
+    await dropSearchEntries(db, ids);
+  }
 }
 
 /** Copies position records into the rows they place, where an index can order by them. */

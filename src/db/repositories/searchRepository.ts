@@ -1,9 +1,14 @@
 import { sql, type SQL } from 'drizzle-orm';
+import { maxBy } from 'es-toolkit/array';
 import type { SearchableKind, SearchResult } from '../../types/views';
 import type { Db } from '../database';
+import { RECORD_KINDS, recordKinds } from '../recordKinds';
 
 /** Enough to narrow the candidates; more would only slow the index down. */
 const MOST_TRIGRAMS = 12;
+
+/** A short word with more trigram occurrences than this is frequent enough for a scan to fill a page early. */
+const MAX_OCCURRENCES = 2000;
 
 type Scope = 'title' | 'anywhere';
 
@@ -34,19 +39,53 @@ function quotedTrigrams(word: string): string[] {
   );
 }
 
-/** The index finds candidates and `instr` decides. Words under three characters need a scan. */
-function matchingEntries(words: string[], scope: Scope): SQL {
+/** A condition on the search entry `e`, which can outlast its record's deletion. */
+const hasLiveRecord: SQL = sql`case e.kind ${sql.join(
+  RECORD_KINDS.filter(kind => recordKinds[kind].searchText).map(
+    kind =>
+      sql`when ${kind} then exists (select 1 from ${recordKinds[kind].table} r where r.id = e.id and r.deletedAt is null)`,
+  ),
+  sql` `,
+)} end`;
+
+/** The entries that contain a trigram starting with `prefix`, as a JSON array, or null if there are too many. */
+async function findEntriesByPrefix(
+  db: Db,
+  prefix: string,
+): Promise<string | null> {
+  const upperBound = `${prefix}\u{10ffff}\u{10ffff}`;
+  const [entriesJson, occurrenceCount] = await db.get<[string, number]>(sql`
+    select json_group_array(distinct doc), count(*) from (
+      select doc from search_trigrams where term >= ${prefix} and term <= ${upperBound} limit ${MAX_OCCURRENCES})`);
+  return occurrenceCount < MAX_OCCURRENCES ? entriesJson : null;
+}
+
+/** Builds the query for the entries in `scope` that meet `condition`, latest first. */
+type EntryQueryBuilder = (scope: Scope, condition: SQL) => SQL;
+
+/** Chooses how to find the candidates for `words`: by trigram, by trigram prefix, or by a scan. */
+async function planEntryQuery(
+  db: Db,
+  words: string[],
+): Promise<EntryQueryBuilder> {
   const trigrams = words
     .flatMap(quotedTrigrams)
     .slice(0, MOST_TRIGRAMS)
     .join(' AND ');
-  if (!trigrams) {
-    return sql`select e.entry from search_entries e where ${hasAllWords(words, scope)} order by e.entry desc`;
+  if (trigrams) {
+    return (scope, condition) => sql`
+      select e.entry from search_index cross join search_entries e on e.entry = search_index.rowid
+      where search_index match ${scope === 'title' ? `title : (${trigrams})` : trigrams} and ${condition}
+      order by search_index.rowid desc`;
   }
-  return sql`
-    select e.entry from search_index cross join search_entries e on e.entry = search_index.rowid
-    where search_index match ${scope === 'title' ? `title : (${trigrams})` : trigrams} and ${hasAllWords(words, scope)}
-    order by search_index.rowid desc`;
+  const longestWord = maxBy(words, word => word.length) ?? '';
+  const entriesJson = await findEntriesByPrefix(db, longestWord);
+  const isCandidate =
+    entriesJson === null
+      ? sql`true`
+      : sql`e.entry in (select value from json_each(${entriesJson}))`;
+  return (_scope, condition) =>
+    sql`select e.entry from search_entries e where ${isCandidate} and ${condition} order by e.entry desc`;
 }
 
 /** Projects, then matches in titles, then the rest; in each, the latest changed first. */
@@ -55,10 +94,13 @@ async function rankEntries(
   words: string[],
   limit: number,
 ): Promise<number[]> {
+  const buildEntryQuery = await planEntryQuery(db, words);
+  const buildCondition = (scope: Scope): SQL =>
+    sql`${hasAllWords(words, scope)} and ${hasLiveRecord}`;
   const tiers = [
-    sql`select e.entry from search_entries e where e.kind = 'project' and ${hasAllWords(words, 'title')} order by e.entry desc`,
-    matchingEntries(words, 'title'),
-    matchingEntries(words, 'anywhere'),
+    sql`select e.entry from search_entries e where e.kind = 'project' and ${buildCondition('title')} order by e.entry desc`,
+    buildEntryQuery('title', buildCondition('title')),
+    buildEntryQuery('anywhere', buildCondition('anywhere')),
   ].map(tier => sql`select * from (${tier} limit ${limit})`);
   const rows = await db.values<[number]>(
     sql`select distinct entry from (${sql.join(tiers, sql` union all `)}) limit ${limit}`,

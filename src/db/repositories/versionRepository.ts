@@ -4,7 +4,6 @@ import type { Instant } from '../../types/fields';
 import type { Version } from '../../types/records';
 import { isAnyOf, selectRows, upsertRows } from '../bulk';
 import type { Db } from '../database';
-import { recordKinds, type RecordKind } from '../recordKinds';
 import { versions } from '../schema/sync';
 
 /** What sync knows of one record. */
@@ -63,20 +62,6 @@ export const setVersions = (
       purged: false,
     })),
   );
-
-/** Queues the rows' current versions. The records are known already. */
-export async function queueRows(
-  db: Db,
-  kind: RecordKind,
-  ids: readonly string[],
-): Promise<void> {
-  const { table } = recordKinds[kind];
-  await db.run(sql`
-    update versions set unsent = 1, (updatedAt, writerId, deletedAt, deletedWith) = (
-      select updatedAt, writerId, deletedAt, ${'deletedWith' in table ? table.deletedWith : null}
-      from ${table} where ${table.id} = versions.id)
-    where kind = ${kind} and ${isAnyOf(versions.id, ids)}`);
-}
 
 export const setEntries = (db: Db, entries: readonly Entry[]): Promise<void> =>
   upsertRows(db, versions, entries);

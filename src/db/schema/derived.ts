@@ -1,7 +1,10 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-/** Folded text of live records. Triggers mirror it into the `search_index` FTS5 table. */
+/**
+ * Folded text of records. Triggers mirror it into the `search_index` FTS5 table.
+ * Removing thousands of entries is slow, so those of a cascade stay until the purge.
+ */
 export const searchEntries = sqliteTable(
   'search_entries',
   {

@@ -7,21 +7,22 @@ import { FieldError } from '../../components/Form/Field';
 import { Input, type InputRef } from '../../components/Form/Input';
 import { layout } from '../../components/layout';
 import { DraftNotices } from '../../components/Note/DraftNotices';
+import { NoteBodyInput } from '../../components/Note/NoteBodyInput';
 import { Notice } from '../../components/Notice';
 import { Spinner } from '../../components/Pending';
 import { Apron } from '../../components/Screen/Apron';
 import { Screen, useGutters } from '../../components/Screen/Screen';
 import { useScreenDiscardGuard } from '../../components/Sheet/useDiscardGuard';
-import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDelete } from '../../hooks/useDelete';
-import { useDraftState, useNoteDraft } from '../../hooks/useNoteDraft';
+import { useDraftSelector, useNoteDraft } from '../../hooks/useNoteDraft';
 import { NoteDraft } from '../../services/notes/NoteDraft';
 import { fields } from '../../types/fields';
 import type { ScreenProps } from '../../types/routes';
 import { HideKeyboardButton } from './components/HideKeyboardButton';
 import { NoteHome } from './components/NoteHome';
+import { SaveStatus } from './components/SaveStatus';
 import { useStyles } from './NoteScreen.styles';
 
 interface EditorProps {
@@ -30,14 +31,16 @@ interface EditorProps {
 }
 
 function Editor({ draft, isNew }: EditorProps): ReactElement {
-  const state = useDraftState(draft);
+  const address = useDraftSelector(draft, state => state.address);
+  const title = useDraftSelector(draft, state => state.text.title);
+  const stored = useDraftSelector(draft, state => state.stored);
+  const status = useDraftSelector(draft, state => state.status);
   const styles = useStyles();
   const gutters = useGutters();
   const run = useAction();
   const body = useRef<InputRef>(null);
-  const { address, text, stored, status } = state;
-  const titleError = fields.noteTitle.safeParse(text.title).error?.issues[0]
-    ?.message;
+  const titleError =
+    fields.noteTitle.safeParse(title).error?.issues[0]?.message;
   useScreenDiscardGuard(
     titleError !== undefined &&
       'The title is too long to save. The note’s text is saved.',
@@ -47,7 +50,7 @@ function Editor({ draft, isNew }: EditorProps): ReactElement {
 
   return (
     <View style={[styles.page, gutters]}>
-      <DraftNotices state={state} draft={draft} />
+      <DraftNotices draft={draft} />
       {stored?.conflictOf && (
         <Notice
           title="Conflict copy"
@@ -67,30 +70,23 @@ function Editor({ draft, isNew }: EditorProps): ReactElement {
             multiline
             scrollEnabled
             enterKeyHint="next"
-            value={text.title}
-            onChangeText={title => draft.edit({ title })}
+            value={title}
+            onChangeText={text => draft.edit({ title: text })}
             onReturn={() => body.current?.focus()}
             style={[styles.inset, styles.title]}
           />
           <FieldError message={titleError} style={styles.inset} />
-          <Input
+          <NoteBodyInput
             ref={body}
-            label="Note text"
+            draft={draft}
             placeholder="Start writing"
-            multiline
             scrollEnabled
             autoFocus={isNew}
-            value={text.body}
-            onChangeText={typed => draft.edit({ body: typed })}
             style={[styles.inset, styles.body]}
           />
           <View style={[layout.row, styles.inset, styles.footer]}>
             <NoteHome draft={draft} projectId={address.projectId} />
-            {stored && status === 'ready' && (
-              <Text variant="caption" tone="muted">
-                {draft.isSaved ? 'Saved' : 'Saving…'}
-              </Text>
-            )}
+            {stored && status === 'ready' && <SaveStatus draft={draft} />}
             <HideKeyboardButton />
           </View>
         </Card>

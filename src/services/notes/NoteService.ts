@@ -10,7 +10,7 @@ import { draftNote, LIVE } from '../../domain/drafts';
 import { isBlankNote, splitNote } from '../../domain/notes';
 import type { Note, NoteText } from '../../types/records';
 import type { NoteItem, Page } from '../../types/views';
-import { withdraw } from '../trash/cascade';
+import { discardRecord } from '../trash/cascade';
 
 /** Which note an editor writes to, and where it goes if it is new. */
 export type NoteAddress = Pick<Note, 'id' | 'projectId' | 'todoId'>;
@@ -73,7 +73,7 @@ export class NoteService {
     return this.records.write(async writer => {
       const note = await getLiveRecord(writer.db, 'note', id);
       if (note && isBlankNote(note)) {
-        await withdraw(writer, 'note', note);
+        await discardRecord(writer, 'note', note.id);
       }
     });
   }

@@ -8,19 +8,10 @@ import {
 import type { Writer } from '../../db/Writer';
 import type { TimeZone } from '../../ports/Clock';
 import { resumeRepeats } from '../todos/repeats';
-import {
-  deleteOrphans,
-  restoreProjectContents,
-  restoreTodoContents,
-} from '../trash/cascade';
+import { planOrphanDeletion, planRestoreCascade } from '../trash/cascade';
 import { dropPositions, revivePositions } from '../trash/purge';
 
 const BATCH_SIZE = 2000;
-
-const restoreContents = {
-  project: restoreProjectContents,
-  todo: restoreTodoContents,
-};
 
 async function checkBatch(
   writer: Writer,
@@ -49,11 +40,11 @@ async function checkBatch(
   for (const parent of ['project', 'todo'] as const) {
     await forThose(
       ({ kind, deletedAt }) => kind === parent && deletedAt !== null,
-      ids => deleteOrphans(writer, parent, ids),
+      ids => writer.revise(planOrphanDeletion(parent, ids, writer.now)),
     );
     await forThose(
       ({ kind, deletedAt }) => kind === parent && deletedAt === null,
-      ids => restoreContents[parent](writer, ids),
+      ids => writer.revise(planRestoreCascade(parent, ids)),
     );
   }
   await forThose(

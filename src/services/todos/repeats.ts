@@ -14,9 +14,9 @@ import { LOWEST_STAMP } from '../../domain/versions';
 import type { TimeZone } from '../../ports/Clock';
 import type { Draft, Note, Step, Todo } from '../../types/records';
 import {
-  restoreTodoContents,
-  withdraw,
-  withdrawFormerContents,
+  discardFormerContents,
+  discardRecord,
+  planRestoreCascade,
 } from '../trash/cascade';
 
 interface WholeTodo {
@@ -114,11 +114,11 @@ export async function makeNextRepeat(
     await writer.save('todo', [
       { ...made, ...LIVE, projectId: completed.projectId },
     ]);
-    await restoreTodoContents(writer, [made.id]);
+    await writer.revise(planRestoreCascade('todo', [made.id]));
   } else if ((await writer.saveDerived('todo', [next.todo])).length > 0) {
     await writer.saveDerived('step', next.steps);
     await writer.saveDerived('note', next.note ? [next.note] : []);
-    await withdrawFormerContents(writer, next.todo.id);
+    await discardFormerContents(writer, next.todo.id);
   }
 }
 
@@ -157,6 +157,6 @@ export async function takeBackNextRepeat(
     (isAsMade(whole) || whatUserSees(whole) === whatUserSees(planned)) &&
     !(await hasSessions(writer.db, next.id))
   ) {
-    await withdraw(writer, 'todo', next);
+    await discardRecord(writer, 'todo', next.id);
   }
 }

@@ -14,7 +14,7 @@ import { LIVE } from '../../domain/drafts';
 import { isNewer, isSameVersion } from '../../domain/versions';
 import type { Version } from '../../types/records';
 import type { Services } from '../createServices';
-import { relinkSessions } from '../trash/cascade';
+import { planRestoreCascade } from '../trash/cascade';
 import {
   idsOf,
   inBatches,
@@ -182,7 +182,7 @@ async function restoreBatch<K extends RecordKind>(
   }
   if (kind === 'session') {
     // Their project may be deleted in the backup and live here.
-    await relinkSessions(writer, idsOf(batch));
+    await writer.revise(planRestoreCascade('session', idsOf(batch)));
   }
   return idsOf(deletedHere);
 }

@@ -2,14 +2,11 @@ import { chunk } from 'es-toolkit/array';
 import type { RecordKind, RecordOf } from '../../db/recordKinds';
 import { getRecords } from '../../db/repositories/recordRepository';
 import type { DraftOf, Writer } from '../../db/Writer';
-import { cascades } from '../trash/TrashService';
+import { planRestoreCascade } from '../trash/cascade';
 import { BATCH_RECORDS, idsOf } from './batches';
 
 /** A project's contents come back in one go, so a few projects make a batch. */
 const PROJECTS_AT_ONCE = 10;
-
-export const cascadeOf = (kind: RecordKind): (typeof cascades)['project'] =>
-  kind === 'position' ? undefined : cascades[kind];
 
 /**
  * Writes drafts over their own deletions, stamped afresh. `replaced` holds the
@@ -45,6 +42,6 @@ export async function reviveContents(
     revivedIds,
     kind === 'project' ? PROJECTS_AT_ONCE : BATCH_RECORDS,
   )) {
-    await cascadeOf(kind)?.restore(writer, ids);
+    await writer.revise(planRestoreCascade(kind, ids));
   }
 }

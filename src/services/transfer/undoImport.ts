@@ -7,9 +7,9 @@ import type { Writer } from '../../db/Writer';
 import { isSameVersion } from '../../domain/versions';
 import type { Stamp } from '../../types/records';
 import type { Services } from '../createServices';
+import { planDeletionCascade } from '../trash/cascade';
 import { idsOf, progressThrough, unwatched, type Progress } from './batches';
 import { LONG_AGO, type Receipt } from './importing';
-import { cascadeOf } from './revive';
 
 type Batch = Receipt[number];
 
@@ -49,12 +49,18 @@ async function takeBack(
       kind,
       returning.map(record => ({ ...record, deletedAt: writer.now })),
     );
-    await cascadeOf(kind)?.remove?.(writer, idsOf(returning));
+    await writer.revise(
+      planDeletionCascade(kind, idsOf(returning), writer.now),
+    );
   }
   // A project waits in Recently Deleted, for whatever another device has put in it meanwhile.
-  await writer.revise(kind, isAnyOf(recordKinds[kind].table.id, [...ids]), {
-    deletedAt: kind === 'project' ? writer.now : LONG_AGO,
-  });
+  await writer.revise([
+    {
+      kind,
+      where: isAnyOf(recordKinds[kind].table.id, [...ids]),
+      changes: { deletedAt: kind === 'project' ? writer.now : LONG_AGO },
+    },
+  ]);
 }
 
 /**

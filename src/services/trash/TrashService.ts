@@ -6,29 +6,16 @@ import {
   getRecords,
 } from '../../db/repositories/recordRepository';
 import { listDeleted } from '../../db/repositories/trashRepository';
-import type { Writer } from '../../db/Writer';
 import { DAY_MS } from '../../domain/days';
 import { LIVE } from '../../domain/drafts';
 import type { Clock } from '../../ports/Clock';
 import { UserError } from '../../types/errors';
 import type { DeletableKind, DeletedItem, Page } from '../../types/views';
 import {
-  deleteProjectContents,
-  deleteTodoContents,
-  relinkSessions,
-  restoreProjectContents,
-  restoreTodoContents,
+  planDeletionCascade,
+  planProjectDeletion,
+  planRestoreCascade,
 } from './cascade';
-
-type Cascade = (writer: Writer, ids: string[]) => Promise<void>;
-
-export const cascades: Partial<
-  Record<DeletableKind, { remove?: Cascade; restore: Cascade }>
-> = {
-  project: { remove: deleteProjectContents, restore: restoreProjectContents },
-  todo: { remove: deleteTodoContents, restore: restoreTodoContents },
-  session: { restore: relinkSessions },
-};
 
 /** The parent without which a restored record would not show anywhere. */
 const parents: {
@@ -51,11 +38,15 @@ export class TrashService {
   }
 
   remove<K extends DeletableKind>(kind: K, id: string): Promise<void> {
+    if (kind === 'project') {
+      // Thousands of rows can follow, so they go as one batch that does not wait for renders.
+      return this.records.revise(planProjectDeletion(id, this.clock.now()));
+    }
     return this.records.write(async writer => {
       const record = await getLiveRecord(writer.db, kind, id);
       if (record) {
         await writer.save(kind, [{ ...record, deletedAt: writer.now }]);
-        await cascades[kind]?.remove?.(writer, [id]);
+        await writer.revise(planDeletionCascade(kind, [id], writer.now));
       }
     });
   }
@@ -78,7 +69,7 @@ export class TrashService {
         );
       }
       await writer.save(kind, [{ ...record, ...LIVE }]);
-      await cascades[kind]?.restore(writer, [id]);
+      await writer.revise(planRestoreCascade(kind, [id]));
     });
   }
 }

@@ -1,9 +1,12 @@
-import { and, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { isAnyOf } from '../../db/bulk';
+import type { RecordKind } from '../../db/recordKinds';
 import { standsAlone } from '../../db/repositories/noteRepository';
+import type { Revision } from '../../db/revisions';
 import {
   notes,
+  projects,
   resources,
   sessions,
   steps,
@@ -11,6 +14,7 @@ import {
 } from '../../db/schema/records';
 import type { Writer } from '../../db/Writer';
 import { LIVE } from '../../domain/drafts';
+import type { Instant } from '../../types/fields';
 
 const childTables = {
   todo: todos,
@@ -21,150 +25,203 @@ const childTables = {
 
 type ChildKind = keyof typeof childTables;
 
-/** Deletes the live records of these parents, marks each with its parent, and returns their ids. */
-const deleteChildren = (
-  writer: Writer,
-  kind: ChildKind,
-  parent: SQLiteColumn,
-  parentIds: string[],
-  onlyIf?: SQL,
-): Promise<string[]> =>
-  writer.revise(
-    kind,
-    and(
-      isAnyOf(parent, parentIds),
-      isNull(childTables[kind].deletedAt),
-      onlyIf,
-    ),
-    { deletedAt: writer.now, deletedWith: parent },
-  );
+/** A list of ids, or a subquery that selects them. */
+type IdSet = string[] | SQL;
 
-function isDeletedWith(kind: ChildKind, parentIds: string[]): SQL | undefined {
+// Each plan lists children before their parent, because revising a parent takes it out of its subquery.
+
+const selectTodoIds = (where: SQL | undefined): SQL =>
+  sql`select id from todos where ${where}`;
+
+/** Deletes the live records whose `parentColumn` is in `parentIds`, and sets `deletedWith` to that parent. */
+const planChildDeletion = (
+  kind: ChildKind,
+  parentColumn: SQLiteColumn,
+  parentIds: IdSet,
+  deletedAt: Instant,
+  condition?: SQL,
+): Revision => ({
+  kind,
+  where: and(
+    isAnyOf(parentColumn, parentIds),
+    isNull(childTables[kind].deletedAt),
+    condition,
+  ),
+  changes: { deletedAt, deletedWith: parentColumn },
+});
+
+function isDeletedWith(kind: ChildKind, parentIds: IdSet): SQL | undefined {
   const table = childTables[kind];
   return and(isAnyOf(table.deletedWith, parentIds), isNotNull(table.deletedAt));
 }
 
-const restoreChildren = (
-  writer: Writer,
-  kind: ChildKind,
-  parentIds: string[],
-): Promise<string[]> =>
-  writer.revise(kind, isDeletedWith(kind, parentIds), LIVE);
-
-/** Returns the ids of the todos. */
-async function deleteTodosAndResources(
-  writer: Writer,
-  projectIds: string[],
-): Promise<string[]> {
-  await deleteChildren(writer, 'resource', resources.projectId, projectIds);
-  return deleteChildren(writer, 'todo', todos.projectId, projectIds);
-}
+const planChildRestore = (kind: ChildKind, parentIds: IdSet): Revision => ({
+  kind,
+  where: isDeletedWith(kind, parentIds),
+  changes: LIVE,
+});
 
 /**
  * Deletes what another device put in a project or todo that turns out to be
  * deleted. Notes stay, since whoever deleted the parent never saw their text.
  */
-export async function deleteOrphans(
-  writer: Writer,
-  kind: 'project' | 'todo',
-  parentIds: string[],
-): Promise<void> {
-  const todoIds =
-    kind === 'todo'
-      ? parentIds
-      : await deleteTodosAndResources(writer, parentIds);
-  await deleteChildren(writer, 'step', steps.todoId, todoIds);
-}
-
-export async function deleteTodoContents(
-  writer: Writer,
-  todoIds: string[],
-): Promise<void> {
-  await deleteChildren(writer, 'step', steps.todoId, todoIds);
-  await deleteChildren(writer, 'note', notes.todoId, todoIds);
-}
-
-export async function restoreTodoContents(
-  writer: Writer,
-  todoIds: string[],
-): Promise<void> {
-  await restoreChildren(writer, 'step', todoIds);
-  await restoreChildren(writer, 'note', todoIds);
-}
-
-export async function deleteProjectContents(
-  writer: Writer,
-  projectIds: string[],
-): Promise<void> {
-  await deleteTodoContents(
-    writer,
-    await deleteTodosAndResources(writer, projectIds),
+export function planOrphanDeletion(
+  parentKind: 'project' | 'todo',
+  parentIds: IdSet,
+  deletedAt: Instant,
+): Revision[] {
+  if (parentKind === 'todo') {
+    return [planChildDeletion('step', steps.todoId, parentIds, deletedAt)];
+  }
+  const todoDeletion = planChildDeletion(
+    'todo',
+    todos.projectId,
+    parentIds,
+    deletedAt,
   );
-  await deleteChildren(
-    writer,
-    'note',
-    notes.projectId,
+  return [
+    ...planOrphanDeletion('todo', selectTodoIds(todoDeletion.where), deletedAt),
+    todoDeletion,
+    planChildDeletion('resource', resources.projectId, parentIds, deletedAt),
+  ];
+}
+
+const planTodoContentsDeletion = (
+  todoIds: IdSet,
+  deletedAt: Instant,
+): Revision[] => [
+  planChildDeletion('step', steps.todoId, todoIds, deletedAt),
+  planChildDeletion('note', notes.todoId, todoIds, deletedAt),
+];
+
+const planTodoContentsRestore = (todoIds: IdSet): Revision[] => [
+  planChildRestore('step', todoIds),
+  planChildRestore('note', todoIds),
+];
+
+function planProjectContentsDeletion(
+  projectIds: IdSet,
+  deletedAt: Instant,
+): Revision[] {
+  const todoDeletion = planChildDeletion(
+    'todo',
+    todos.projectId,
     projectIds,
-    standsAlone,
+    deletedAt,
   );
-  await writer.revise(
-    'session',
-    and(isAnyOf(sessions.projectId, projectIds), isNull(sessions.deletedAt)),
-    { projectId: null, deletedProjectId: sessions.projectId },
-  );
+  return [
+    ...planTodoContentsDeletion(selectTodoIds(todoDeletion.where), deletedAt),
+    todoDeletion,
+    planChildDeletion('resource', resources.projectId, projectIds, deletedAt),
+    planChildDeletion(
+      'note',
+      notes.projectId,
+      projectIds,
+      deletedAt,
+      standsAlone,
+    ),
+    {
+      kind: 'session',
+      where: and(
+        isAnyOf(sessions.projectId, projectIds),
+        isNull(sessions.deletedAt),
+      ),
+      changes: { projectId: null, deletedProjectId: sessions.projectId },
+    },
+  ];
 }
 
-async function relink(writer: Writer, where: SQL): Promise<void> {
+/** Deletes the project `id` with its contents, or changes nothing if it is not live. */
+export function planProjectDeletion(
+  id: string,
+  deletedAt: Instant,
+): Revision[] {
+  const where = and(eq(projects.id, id), isNull(projects.deletedAt));
+  return [
+    ...planProjectContentsDeletion(
+      sql`select id from projects where ${where}`,
+      deletedAt,
+    ),
+    { kind: 'project', where, changes: { deletedAt } },
+  ];
+}
+
+function planSessionRelink(where: SQL): Revision {
   const hasLiveProject = sql`exists (
     select 1 from projects p where p.id = sessions.deletedProjectId and p.deletedAt is null)`;
-  await writer.revise(
-    'session',
-    and(where, isNull(sessions.deletedAt), hasLiveProject),
-    {
-      projectId: sessions.deletedProjectId,
-      deletedProjectId: null,
-    },
-  );
+  return {
+    kind: 'session',
+    where: and(where, isNull(sessions.deletedAt), hasLiveProject),
+    changes: { projectId: sessions.deletedProjectId, deletedProjectId: null },
+  };
 }
 
-/** Brings back exactly what was deleted along with these projects, and links their sessions again. */
-export async function restoreProjectContents(
-  writer: Writer,
-  projectIds: string[],
-): Promise<void> {
-  await restoreTodoContents(
-    writer,
-    await restoreChildren(writer, 'todo', projectIds),
-  );
-  await restoreChildren(writer, 'note', projectIds);
-  await restoreChildren(writer, 'resource', projectIds);
-  await relink(writer, isAnyOf(sessions.deletedProjectId, projectIds));
+/** Restores exactly what was deleted along with `projectIds`, and links their sessions again. */
+function planProjectContentsRestore(projectIds: IdSet): Revision[] {
+  const todoRestore = planChildRestore('todo', projectIds);
+  return [
+    ...planTodoContentsRestore(selectTodoIds(todoRestore.where)),
+    todoRestore,
+    planChildRestore('note', projectIds),
+    planChildRestore('resource', projectIds),
+    planSessionRelink(isAnyOf(sessions.deletedProjectId, projectIds)),
+  ];
 }
 
-/** For restored sessions whose project came back while they were deleted. */
-export const relinkSessions = (writer: Writer, ids: string[]): Promise<void> =>
-  relink(writer, isAnyOf(sessions.id, ids));
+/** What must follow the deletion of the records `ids`. */
+export function planDeletionCascade(
+  kind: RecordKind,
+  ids: string[],
+  deletedAt: Instant,
+): Revision[] {
+  switch (kind) {
+    case 'project':
+      return planProjectContentsDeletion(ids, deletedAt);
+    case 'todo':
+      return planTodoContentsDeletion(ids, deletedAt);
+    default:
+      return [];
+  }
+}
+
+/** What must follow the restore of the records `ids`. */
+export function planRestoreCascade(
+  kind: RecordKind,
+  ids: string[],
+): Revision[] {
+  switch (kind) {
+    case 'project':
+      return planProjectContentsRestore(ids);
+    case 'todo':
+      return planTodoContentsRestore(ids);
+    case 'session':
+      // Its project may have been restored while the session was deleted.
+      return [planSessionRelink(isAnyOf(sessions.id, ids))];
+    default:
+      return [];
+  }
+}
 
 /** Deletes what the app made and no longer needs. Marked as deleted with itself, it stays out of Recently Deleted. */
-export async function withdraw(
+export const discardRecord = (
   writer: Writer,
   kind: 'todo' | 'note',
-  { id }: { id: string },
-): Promise<void> {
-  await deleteChildren(writer, kind, childTables[kind].id, [id]);
-  if (kind === 'todo') {
-    await deleteTodoContents(writer, [id]);
-  }
-}
+  id: string,
+): Promise<void> =>
+  writer.revise([
+    ...planDeletionCascade(kind, [id], writer.now),
+    planChildDeletion(kind, childTables[kind].id, [id], writer.now),
+  ]);
 
-/** For a todo that was made afresh over its deletion: what it used to hold must not return to it. */
-export async function withdrawFormerContents(
+/** For a todo that was recreated over its deletion: its former steps and note must not be restored with it. */
+export const discardFormerContents = (
   writer: Writer,
   todoId: string,
-): Promise<void> {
-  for (const kind of ['step', 'note'] as const) {
-    await writer.revise(kind, isDeletedWith(kind, [todoId]), {
-      deletedWith: childTables[kind].id,
-    });
-  }
-}
+): Promise<void> =>
+  writer.revise(
+    (['step', 'note'] as const).map(kind => ({
+      kind,
+      where: isDeletedWith(kind, [todoId]),
+      changes: { deletedWith: childTables[kind].id },
+    })),
+  );

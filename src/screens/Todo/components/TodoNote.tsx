@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../../components/Card';
-import { Input } from '../../../components/Form/Input';
 import { DraftNotices } from '../../../components/Note/DraftNotices';
+import { NoteBodyInput } from '../../../components/Note/NoteBodyInput';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { todoNoteId } from '../../../domain/ids';
-import { useDraftState, useNoteDraft } from '../../../hooks/useNoteDraft';
+import { useDraftSelector, useNoteDraft } from '../../../hooks/useNoteDraft';
 import type { Todo } from '../../../types/records';
 import { styles } from '../TodoScreen.styles';
 
@@ -14,20 +14,16 @@ export function TodoNote({ todo }: { todo: Todo }): ReactElement {
     projectId: todo.projectId,
     todoId: todo.id,
   });
-  const state = useDraftState(draft);
+  const status = useDraftSelector(draft, state => state.status);
   return (
     <>
       <SectionHeading>Note</SectionHeading>
-      <DraftNotices state={state} draft={draft} />
+      <DraftNotices draft={draft} />
       <Card flush>
-        <Input
-          label="Note text"
+        <NoteBodyInput
+          draft={draft}
           placeholder="Anything worth remembering"
-          multiline
-
-          readOnly={state.status === 'loading' || state.status === 'unreadable'}
-          value={state.text.body}
-          onChangeText={body => draft.edit({ body })}
+          readOnly={status === 'loading' || status === 'unreadable'}
           onBlur={() => draft.flush()}
           style={styles.note}
         />

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useDraftSelector } from '../../hooks/useNoteDraft';
+import { NoteDraft } from '../../services/notes/NoteDraft';
+import { Input, type InputProps } from '../Form/Input';
+
+/** The only component that a keystroke in a note's text re-renders. */
+export function NoteBodyInput({
+  draft,
+  ...props
+}: { draft: NoteDraft } & Omit<InputProps, 'label'>): ReactElement {
+  const body = useDraftSelector(draft, state => state.text.body);
+  return (
+    <Input
+      {...props}
+      label="Note text"
+      multiline
+      autoComplete="off"
+      value={body}
+      onChangeText={text => draft.edit({ body: text })}
+    />
+  );
+}
