@@ -43,6 +43,8 @@ export async function openDatabase(): Promise<SqlDriver> {
       refuseIfFull();
       refuseIfUnreadable();
       await sqlite.runBatch(statements);
+      // The benchmark reads this to time a cascade.
+      performance.mark('batchCommitted');
     },
     // The worker owns the files for as long as the page lives.
     close: async () => undefined,

@@ -32,11 +32,12 @@ const hideProject =
 export const removeRecord =
   (kind: DeletableKind, id: string): AppThunk =>
   async (dispatch, _, { trash }) => {
+    const removal = trash.remove(kind, id);
     if (kind === 'project') {
       dispatch(hideProject(id));
     }
     try {
-      await trash.remove(kind, id);
+      await removal;
     } catch (error) {
       dispatch(invalidateTags([kind]));
       throw error;

@@ -22,8 +22,9 @@ export function ConfirmSheet({
 }: ConfirmSheetProps): ReactElement {
   const { close } = useCurrentSheet();
   const confirm = (): void => {
-    close();
+    // In this order, a write that `onConfirm` starts reaches the database before the next render.
     onConfirm();
+    close();
   };
   return (
     <Sheet

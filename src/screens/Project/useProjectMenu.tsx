@@ -58,8 +58,8 @@ export function useProjectMenu(): (project: ProjectLabel) => void {
           message={`Its todos, notes and resources go with it, and its minutes stay in your statistics. You can restore it for ${RETENTION_DAYS} days.`}
           confirmLabel="Delete"
           onConfirm={() => {
-            goBack();
             remove('project', id);
+            goBack();
           }}
         />,
       );

@@ -30,8 +30,11 @@ type IdSet = string[] | SQL;
 
 // Each plan lists children before their parent, because revising a parent takes it out of its subquery.
 
-const selectTodoIds = (where: SQL | undefined): SQL =>
-  sql`select id from todos where ${where}`;
+/** Omitting the todos that have no steps or note keeps the set that SQLite builds for `in` small. */
+const selectParentTodoIds = (where: SQL | undefined): SQL => sql`
+  select id from todos where ${where} and (
+    exists (select 1 from steps s where s.todoId = todos.id) or
+    exists (select 1 from notes n where n.todoId = todos.id))`;
 
 /** Deletes the live records whose `parentColumn` is in `parentIds`, and sets `deletedWith` to that parent. */
 const planChildDeletion = (
@@ -80,7 +83,11 @@ export function planOrphanDeletion(
     deletedAt,
   );
   return [
-    ...planOrphanDeletion('todo', selectTodoIds(todoDeletion.where), deletedAt),
+    ...planOrphanDeletion(
+      'todo',
+      selectParentTodoIds(todoDeletion.where),
+      deletedAt,
+    ),
     todoDeletion,
     planChildDeletion('resource', resources.projectId, parentIds, deletedAt),
   ];
@@ -110,7 +117,10 @@ function planProjectContentsDeletion(
     deletedAt,
   );
   return [
-    ...planTodoContentsDeletion(selectTodoIds(todoDeletion.where), deletedAt),
+    ...planTodoContentsDeletion(
+      selectParentTodoIds(todoDeletion.where),
+      deletedAt,
+    ),
     todoDeletion,
     planChildDeletion('resource', resources.projectId, projectIds, deletedAt),
     planChildDeletion(
@@ -160,7 +170,9 @@ function planSessionRelink(where: SQL): Revision {
 function planProjectContentsRestore(projectIds: IdSet): Revision[] {
   const todoRestore = planChildRestore('todo', projectIds);
   return [
-    ...planTodoContentsRestore(selectTodoIds(todoRestore.where)),
+    ...planTodoContentsRestore(
+      sql`select id from todos where ${todoRestore.where}`,
+    ),
     todoRestore,
     planChildRestore('note', projectIds),
     planChildRestore('resource', projectIds),

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import { View } from 'react-native';
 import { Digits } from '../../../components/Digits';
 import { Text } from '../../../components/Text';
 import { PHASE_NAMES } from '../../../constants/timer';
@@ -9,47 +8,12 @@ import { clockTime, spokenCountdown } from '../../../domain/wording';
 import { useCountdown } from '../../../hooks/useCountdown';
 import { useIsWide, usePaneWidth } from '../../../hooks/useLayout';
 import { useServices } from '../../../hooks/useStore';
-import { useColors } from '../../../hooks/useTheme';
 import type { TimeZone } from '../../../ports/Clock';
 import type { TimerState } from '../../../types/timer';
 import { styles } from '../TimerScreen.styles';
+import { Ring } from './Ring';
 
-const STROKE = 12;
-/** The ring is redrawn only when it has shortened by this many points. */
-const RING_STEP = 2;
 const MARGINS = 88;
-
-function Ring({ size }: { size: number }): ReactElement {
-  const colors = useColors();
-  const steps = Math.ceil((Math.PI * (size - STROKE)) / RING_STEP);
-  const length = useCountdown(
-    useIsFocused(),
-    (leftSec, plannedSec) =>
-      RING_STEP * Math.ceil((steps * leftSec) / plannedSec),
-  );
-  const middle = size / 2;
-  const circle = {
-    cx: middle,
-    cy: middle,
-    r: middle - STROKE / 2,
-    strokeWidth: STROKE,
-    fill: 'none',
-  };
-  return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width={size} height={size}>
-        <Circle {...circle} stroke={colors.track} />
-        <Circle
-          {...circle}
-          stroke={colors.accent}
-          strokeLinecap="round"
-          strokeDasharray={[length, size * 4]}
-          transform={`rotate(-90 ${middle} ${middle})`}
-        />
-      </Svg>
-    </View>
-  );
-}
 
 function Countdown({ size }: { size: number }): ReactElement {
   const isShown = useIsFocused();
