@@ -18,8 +18,11 @@ export const wallTime = (at: Instant, utcOffsetMin: number): Instant =>
 export const utcDay = (at: Instant): Day =>
   new Date(at).toISOString().slice(0, 10);
 
+export const getDayAtOffset = (at: Instant, utcOffsetMin: number): Day =>
+  utcDay(wallTime(at, utcOffsetMin));
+
 export const dayAt = (at: Instant, zone: TimeZone): Day =>
-  utcDay(wallTime(at, zone.utcOffsetMin(at)));
+  getDayAtOffset(at, zone.utcOffsetMin(at));
 
 /** The first instant at which the local clock reads that time, or has passed it. */
 export function instantAt(

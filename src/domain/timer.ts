@@ -13,7 +13,7 @@ import type {
   TimerAction,
   TimerState,
 } from '../types/timer';
-import { MINUTE_MS, utcDay, wallTime } from './days';
+import { getDayAtOffset, MINUTE_MS } from './days';
 import { draftSession } from './drafts';
 
 export interface TimerContext {
@@ -111,7 +111,7 @@ function offer(state: TimerState, next: Phase, at: Instant): IdleTimer {
     startedAt,
     // A clock that was set back must not end a session before it began.
     endedAt: Math.max(at, startedAt + actualSec * 1000),
-    day: utcDay(wallTime(startedAt, utcOffsetMin)),
+    day: getDayAtOffset(startedAt, utcOffsetMin),
     utcOffsetMin,
     completed: actualSec === plannedSec,
   });

@@ -7,11 +7,10 @@ import type { WidgetEntry } from '../types/widgets';
 import {
   addDays,
   dayAt,
+  getDayAtOffset,
   MINUTE_MS,
   startOfDay,
   startOfWeek,
-  utcDay,
-  wallTime,
 } from './days';
 import { goalPercent, sumTotals } from './statistics';
 import { wholeMinutes } from './wording';
@@ -37,7 +36,7 @@ function totalsAt(at: Instant, { totals, timer }: TimelineFacts): DayTotal[] {
     return totals;
   }
   const finished = {
-    day: utcDay(wallTime(timer.startedAt, timer.utcOffsetMin)),
+    day: getDayAtOffset(timer.startedAt, timer.utcOffsetMin),
     focusSec: timer.plannedSec,
     completedSec: timer.plannedSec,
     sessionCount: 1,

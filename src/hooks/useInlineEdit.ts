@@ -18,18 +18,26 @@ export interface InlineEdit {
   commit(): Promise<boolean>;
 }
 
+/** Text that failed validation, by `cacheKey`. It outlives a screen that is closed without asking. */
+const invalidTextCache = new Map<string, string>();
+
 /**
  * A stored value edited in place. It follows the store until the user types,
  * and is saved on `commit`, on leaving the screen and on leaving the app.
+ * With a `cacheKey`, invalid text is in the field again when it next mounts.
  */
 export function useInlineEdit<T extends string | number>(
   stored: T,
   schema: z.ZodType<T>,
   save: (services: Services, value: T) => Promise<unknown>,
+  cacheKey?: string,
 ): InlineEdit {
   const services = useServices();
   const [typed, setTyped] = useState<{ text: string; isSaved: boolean } | null>(
-    null,
+    () => {
+      const cachedText = cacheKey && invalidTextCache.get(cacheKey);
+      return cachedText ? { text: cachedText, isSaved: false } : null;
+    },
   );
   const [error, setError] = useState<string>();
   const isMounted = useRef(true);
@@ -79,6 +87,14 @@ export function useInlineEdit<T extends string | number>(
   const replace = (next: typeof typed): void => {
     setTyped(next);
     setError(undefined);
+    if (cacheKey === undefined) {
+      return;
+    }
+    if (next && !schema.safeParse(next.text).success) {
+      invalidTextCache.set(cacheKey, next.text);
+    } else {
+      invalidTextCache.delete(cacheKey);
+    }
   };
   return {
     text: typed?.text ?? String(stored),

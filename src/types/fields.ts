@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { LIMITS } from './limits';
+import { LIMITS, formatLimit } from './limits';
 
 /** A calendar day as YYYY-MM-DD. It is the same day in every time zone. */
 export type Day = string;
@@ -14,7 +14,7 @@ const upTo = (limit: number, text: z.ZodString): z.ZodString =>
   text
     .overwrite(value => value.replace(UNSTORABLE, '\ufffd'))
     .max(limit, {
-      error: () => `Use ${limit.toLocaleString('en')} characters or fewer.`,
+      error: () => `Use ${formatLimit(limit)} characters or fewer.`,
     });
 
 const optional = (limit: number): z.ZodString => upTo(limit, z.string().trim());

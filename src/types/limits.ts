@@ -10,4 +10,9 @@ export const LIMITS = {
   sessionNote: 500,
   repeatInterval: 999,
   templateBytes: 700_000,
+  fileMegabytes: 100,
+  fileRecords: 500_000,
 } as const;
+
+export const formatLimit = (limit: number): string =>
+  limit.toLocaleString('en');

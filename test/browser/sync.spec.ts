@@ -135,3 +135,22 @@ test('an open form keeps what the other device changed meanwhile', async ({
   await app.restart();
   await expect(app.button(/^Hall/)).toBeVisible();
 });
+
+test('a todo that arrives during a drag does not change which todo moves', async ({
+  app,
+  page,
+}) => {
+  await app.open({ device: 'a' });
+  await app.createProject('Launch', { todos: ['A', 'B', 'C'] });
+  const otherApp = await openBeside(app, { device: 'b' });
+  await otherApp.openProject('Launch');
+  await otherApp.role('checkbox', 'A').waitFor();
+
+  await app.startDrag(app.button('Reorder A'), app.button('Reorder C'));
+  await otherApp.enter('Add a todo', 'New');
+  await app.role('group', 'Open: 4').waitFor();
+  await page.mouse.up();
+  await expect
+    .poll(() => otherApp.todoTitles())
+    .toEqual(['New', 'B', 'C', 'A']);
+});

@@ -129,3 +129,29 @@ test('a long list scrolls to its last todo with few rows mounted', async ({
   await last.check();
   await expect(app.role('group', 'Open: 199')).toBeAttached();
 });
+
+test('the bar shows a long project name once the list has scrolled', async ({
+  app,
+  page,
+}) => {
+  const name = 'Renovate the upstairs bathroom';
+  await app.open();
+  await app.createProject(name);
+  await app.field('Add a todo').fill('Todo\n'.repeat(30));
+  await app.tap('Add 30 todos');
+  await app.role('group', 'Open: 30').waitFor();
+  await page.mouse.wheel(0, 600);
+  await expect(app.role('heading', name)).not.toBeInViewport();
+  await expect(app.text(name).first()).toBeInViewport();
+});
+
+test('the todos of an archived project have no focus button', async ({
+  app,
+}) => {
+  await app.open();
+  await app.createProject('Launch', { todos: ['A'] });
+  await app.button('Focus on A').waitFor();
+  await app.tap('Project menu');
+  await app.finish('Archive');
+  await expect(app.button('Focus on A')).toBeHidden();
+});

@@ -1,5 +1,8 @@
+import { deburr } from 'es-toolkit/string';
 import fc from 'fast-check';
 import { newId } from '../../src/domain/ids';
+import { fold } from '../../src/domain/text';
+import { countSteps } from '../support/sqlite';
 import { TestDevice } from '../support/TestDevice';
 
 const textOf = runs => runs.map(run => run.text).join('');
@@ -132,4 +135,47 @@ test('any part of any word finds its note', async () => {
       await device.app.trash.remove('note', id);
     }),
   );
+});
+
+test('the contents of a deleted project take no room on a page of results', async () => {
+  const device = await TestDevice.start();
+  const { todoIds } = await device.addProject('Live', ['Sow barley']);
+  const deleted = await device.addProject('Deleted', Array(40).fill('Barley'));
+  await device.app.trash.remove('project', deleted.projectId);
+  for (const query of ['barley', 'ba']) {
+    expect(await find(device, query)).toMatchObject([{ id: todoIds[0] }]);
+  }
+});
+
+describe('a short word among 2,500 todos', () => {
+  let device;
+  beforeAll(async () => {
+    device = await TestDevice.start();
+    await device.addProject('Zzz', ['论文', ...Array(2500).fill('Sow barley')]);
+  });
+
+  test.each([
+    ['文', 1],
+    ['龘', 0],
+    ['qx', 0],
+    ['w', 30],
+  ])('%j has %d results', async (query, resultCount) => {
+    expect(await find(device, query)).toHaveLength(resultCount);
+  });
+
+  test('is found without a scan if it is rare', async () => {
+    const stepCount = await countSteps(device.sqlite, () => find(device, '文'));
+    expect(stepCount).toBeLessThan(2500);
+  });
+});
+
+test('folding equals deburring the whole text, for every BMP character', () => {
+  const characters = Array.from({ length: 0x10000 }, (_, code) =>
+    String.fromCharCode(code),
+  );
+  const mismatches = characters.filter(
+    character =>
+      fold(character) !== deburr(character.normalize('NFD')).toUpperCase(),
+  );
+  expect(mismatches).toEqual(['’']);
 });

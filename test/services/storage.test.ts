@@ -57,6 +57,40 @@ test('a kill at any statement leaves a new project whole or absent', async () =>
   expect(await device.all('resource')).toHaveLength(template.resources.length);
 });
 
+test('a failure at any statement leaves a project and its todos live', async () => {
+  const device = await TestDevice.start();
+  const { projectId } = await device.addProject('Launch', ['A', 'B']);
+  for (let failAt = 1; (await device.live('project')).length > 0; failAt += 1) {
+    expect(await device.live('todo')).toHaveLength(2);
+    let statementCount = 0;
+    device.beforeStep = () => {
+      statementCount += 1;
+      if (statementCount === failAt) {
+        throw new Error('SQLITE_FULL');
+      }
+    };
+    await device.app.trash.remove('project', projectId).catch(() => {});
+    device.beforeStep = () => {};
+  }
+  expect(await device.live('todo')).toEqual([]);
+});
+
+test('deleting a deleted project changes nothing', async () => {
+  const device = await TestDevice.start();
+  const { projectId } = await device.addProject();
+  await device.app.trash.remove('project', projectId);
+  await device.app.notes.save(
+    { id: newId(), projectId, todoId: null },
+    { title: '', body: 'Added afterwards' },
+    null,
+  );
+  const expected = await device.all('project');
+
+  await device.app.trash.remove('project', projectId);
+  expect(await device.all('project')).toEqual(expected);
+  expect(await device.live('note')).toHaveLength(1);
+});
+
 test('a database from a newer version is refused untouched', async () => {
   const device = await TestDevice.start();
   await device.addProject();

@@ -29,9 +29,15 @@ export class TestDevice {
     time,
     zone,
     ports = {},
-  }: { time?: string; zone?: string; ports?: Partial<Ports> } = {}) {
+    sqlite,
+  }: {
+    time?: string;
+    zone?: string;
+    ports?: Partial<Ports>;
+    sqlite?: unknown;
+  } = {}) {
     const device = new TestDevice(
-      await createSqlite(),
+      sqlite ?? (await createSqlite()),
       new TestClock(time, zone),
       ports,
     );

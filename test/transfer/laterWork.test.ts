@@ -50,6 +50,17 @@ describe('undoing an import', () => {
     expect(left.flat()).toEqual(['Mine', 'Sow', 'Rake', 'Thinly']);
   });
 
+  test('lists a step that another device added to an imported todo in Recently Deleted', async () => {
+    const receipt = await importGarden(phone);
+    await syncAll(phone, ipad);
+    const [todo] = await ipad.live('todo');
+    await ipad.app.steps.add(todo.id, 'Mine');
+    await undoImport(phone.app, receipt);
+    await syncAll(phone, ipad);
+    const { items } = await ipad.app.trash.list(10);
+    expect(items.map(item => item.title).sort()).toEqual(['Garden', 'Mine']);
+  });
+
   test('leaves another device’s additions in Recently Deleted', async () => {
     const receipt = await importGarden(phone);
     await syncAll(phone, ipad);

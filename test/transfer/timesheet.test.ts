@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { draftSession } from '../../src/domain/drafts';
-import { monthOf, weekOf } from '../../src/domain/export/periods';
+import { monthOf, weekOf } from '../../src/domain/periods';
 import { makeTimesheet, totalOf } from '../../src/services/transfer/timesheet';
 import { TestDevice } from '../support/TestDevice';
 

@@ -1,16 +1,20 @@
 import type { ReactElement } from 'react';
 import { useDraftSelector } from '../../hooks/useNoteDraft';
 import type { DraftState, NoteDraft } from '../../services/notes/NoteDraft';
+import { formatLimit, LIMITS } from '../../types/limits';
 import { Chip } from '../Chip';
 import { Notice } from '../Notice';
 
-const EVENT_MESSAGES: Record<NonNullable<DraftState['event']>, string> = {
-  continued:
-    'A note holds 100,000 characters, so your text goes on in this second note. Nothing was cut.',
-  keptCopy:
-    'This note also changed on another device. The version not shown here is kept in the notes list as a conflict copy.',
-  deleted: 'This note has been deleted. Type in it to bring it back.',
-};
+function getEventMessage(event: NonNullable<DraftState['event']>): string {
+  switch (event) {
+    case 'continued':
+      return `A note holds ${formatLimit(LIMITS.noteBody)} characters, so your text goes on in this second note. Nothing was cut.`;
+    case 'keptCopy':
+      return 'This note also changed on another device. The version not shown here is kept in the notes list as a conflict copy.';
+    case 'deleted':
+      return 'This note has been deleted. Type in it to bring it back.';
+  }
+}
 
 /** What the user should know about the note they are typing. */
 export function DraftNotices({ draft }: { draft: NoteDraft }): ReactElement {
@@ -31,7 +35,7 @@ export function DraftNotices({ draft }: { draft: NoteDraft }): ReactElement {
           <Chip label="Try again" onPress={() => draft.flush()} />
         </Notice>
       )}
-      {event && <Notice message={EVENT_MESSAGES[event]} />}
+      {event && <Notice message={getEventMessage(event)} />}
     </>
   );
 }

@@ -14,7 +14,6 @@ export function NoteBodyInput({
       {...props}
       label="Note text"
       multiline
-      autoComplete="off"
       value={body}
       onChangeText={text => draft.edit({ body: text })}
     />

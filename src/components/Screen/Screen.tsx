@@ -3,6 +3,7 @@ import {
   createContext,
   useContext,
   useMemo,
+  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -50,6 +51,11 @@ interface ApronContent {
 
 export const ApronContext = createContext<ApronContent>({});
 
+/** A list reports here whether it has scrolled past a long title, which the bar then shows. */
+export const ScrolledContext = createContext<(isScrolled: boolean) => void>(
+  () => undefined,
+);
+
 const GutterContext = createContext<ViewStyle>({});
 
 /** The side padding that lines content up with the header. */
@@ -68,6 +74,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const width = usePaneWidth();
   const { fontScale } = useWindowDimensions();
+  const [isScrolled, setScrolled] = useState(false);
 
   const gutter = Math.max(
     SPACE.gutter,
@@ -114,7 +121,7 @@ export function Screen({
             numberOfLines={2}
             maxFontSizeMultiplier={1.5}
           >
-            {eyebrow}
+            {!variant && isScrolled ? title : eyebrow}
           </Text>
           {variant && title !== '' && (
             <Text variant={variant} tone="onFill" role="heading">
@@ -135,7 +142,7 @@ export function Screen({
         <ApronContext
           value={{ figures, longTitle: variant ? undefined : title }}
         >
-          {children}
+          <ScrolledContext value={setScrolled}>{children}</ScrolledContext>
         </ApronContext>
       </GutterContext>
     </View>

@@ -1,10 +1,17 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import {
+  useContext,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { FlatList, type ViewToken } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { useLatest } from '../../hooks/useLatest';
 import { GrabContext } from '../DragHandle';
 import { Apron } from './Apron';
+import { ScrolledContext } from './Screen';
 import { useStyles } from './Screen.styles';
 import { Block, SCROLLING } from './ScreenScroll';
 
@@ -54,6 +61,12 @@ export function ScreenList({
     return from >= 0 && to >= 0 && onReorder?.(from, to);
   });
 
+  const setScrolled = useContext(ScrolledContext);
+  const onViewableItemsChanged = useLatest(
+    ({ viewableItems }: { viewableItems: ViewToken[] }) =>
+      setScrolled((viewableItems[0]?.index ?? 0) > 0),
+  );
+
   const list = {
     ...SCROLLING,
     data: rows,
@@ -61,6 +74,7 @@ export function ScreenList({
     keyExtractor,
     onEndReached,
     onEndReachedThreshold: 1,
+    onViewableItemsChanged,
     initialNumToRender: 8,
     maxToRenderPerBatch: 6,
     windowSize: 4,

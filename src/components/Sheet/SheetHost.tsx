@@ -1,20 +1,19 @@
 import {
   useContext,
   useEffect,
-  useReducer,
   useRef,
   useState,
   useSyncExternalStore,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { RADIUS, SPACE, WIDTH } from '../../constants/tokens';
 import { useLatest } from '../../hooks/useLatest';
 import { themedStyles } from '../../hooks/useTheme';
 import { SheetLayer } from './SheetLayer';
 import { SheetStack, SheetStackContext, type SheetEntry } from './SheetStack';
+import { useRepositionPadding } from './useRepositionPadding';
 
 const OPEN_SPRING = {
   mass: 1,
@@ -39,9 +38,7 @@ function Panel({ entries }: { entries: SheetEntry[] }): ReactElement {
   const stack = useContext(SheetStackContext);
   const panel = useRef<ActionSheetRef>(null);
   const top = entries.at(-1) as SheetEntry;
-  // The library places the panel only when the panel's own size changes, so it
-  // changes by a point whenever the window's does.
-  const [paddingTop, nudge] = useReducer((was: number) => 1 - was, 0);
+  const [paddingTop, onBackdropLayout] = useRepositionPadding();
 
   useEffect(() => {
     panel.current?.[top.isClosing ? 'hide' : 'show']();
@@ -68,9 +65,8 @@ function Panel({ entries }: { entries: SheetEntry[] }): ReactElement {
       openAnimationConfig={OPEN_SPRING}
       closeAnimationConfig={CLOSE_TIMING}
       containerStyle={{ ...styles.sheet, paddingTop }}
-      ExtraOverlayComponent={<View onLayout={nudge} style={styles.window} />}
       indicatorStyle={styles.grabber}
-      backdropProps={BACKDROP}
+      backdropProps={{ ...BACKDROP, onLayout: onBackdropLayout }}
       onRequestClose={() => {
         stack.dismiss();
         return false;
@@ -113,7 +109,6 @@ const useStyles = themedStyles(colors => ({
     borderTopLeftRadius: RADIUS.header,
     borderTopRightRadius: RADIUS.header,
   },
-  window: { position: 'absolute', height: '100%' },
   grabber: {
     width: 36,
     height: 5,

@@ -34,11 +34,19 @@ export function useSheetDiscardGuard(hasUnsaved: boolean): void {
 }
 
 /** Asks before the current screen is left, for as long as there is a reason to. */
-export function useScreenDiscardGuard(reason: string | false): void {
+export function useScreenDiscardGuard(
+  reason: string | false,
+  onDiscard?: () => void,
+): void {
   const navigation = useNavigation();
   const ask = useAskToDiscard();
   usePreventRemove(
     reason !== false,
-    ({ data }) => reason && ask(reason, () => navigation.dispatch(data.action)),
+    ({ data }) =>
+      reason &&
+      ask(reason, () => {
+        onDiscard?.();
+        navigation.dispatch(data.action);
+      }),
   );
 }

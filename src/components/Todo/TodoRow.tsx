@@ -18,6 +18,8 @@ import { TodoDetails, type ListedTodo } from './TodoDetails';
 
 interface TodoRowProps {
   todo: ListedTodo;
+  /** An archived project's todos have no focus button. */
+  isArchived?: boolean;
   onTicked?(id: string, done: boolean): void;
   /** Gives an open todo a drag handle, which calls this when tapped. */
   onHandlePress?(todo: TodoItem): void;
@@ -25,6 +27,7 @@ interface TodoRowProps {
 
 export function TodoRow({
   todo,
+  isArchived,
   onTicked,
   onHandlePress,
 }: TodoRowProps): ReactElement {
@@ -49,7 +52,7 @@ export function TodoRow({
         </Text>
         <TodoDetails todo={todo} done={done} />
       </Touchable>
-      {!done && (
+      {!done && !isArchived && (
         <IconButton
           label={`Focus on ${title}`}
           glyph={Play}
@@ -73,7 +76,9 @@ export const TodoCard = memo(
       </Card>
     );
   },
-  (before, after) => shallowEqual(before.todo, after.todo),
+  (before, after) =>
+    before.isArchived === after.isArchived &&
+    shallowEqual(before.todo, after.todo),
 );
 
 const styles = StyleSheet.create({

@@ -4,6 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { showToast } from '../../hooks/toast';
 import { UserError } from '../../types/errors';
+import { LIMITS, formatLimit } from '../../types/limits';
 import { Button } from '../Button';
 import { Facts } from '../Facts';
 import { Sheet } from '../Sheet/Sheet';
@@ -44,7 +45,7 @@ export function BackupSheet(): ReactElement {
         }
         if (backup.isPastLimits) {
           throw new UserError(
-            'The backup is complete, but Furrow can’t restore a file of over 100 MB or 500,000 items. Keep iCloud sync on as well.',
+            `The backup is complete, but Furrow can’t restore a file of over ${LIMITS.fileMegabytes} MB or ${formatLimit(LIMITS.fileRecords)} items. Keep iCloud sync on as well.`,
           );
         }
         close();

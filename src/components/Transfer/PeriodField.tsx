@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../constants/tokens';
 import { addDays, formatDay } from '../../domain/days';
-import { monthOf, weekOf, type Period } from '../../domain/export/periods';
+import { monthOf, weekOf, type Period } from '../../domain/periods';
 import { useSetting, useToday } from '../../hooks/useStore';
 import { Card } from '../Card';
 import { DateInput } from '../Form/DateInput';

@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import Timer from 'lucide-react-native/icons/timer';
 import { useEffect, useState, type ReactElement } from 'react';
-import { weekOf } from '../../domain/export/periods';
+import { weekOf } from '../../domain/periods';
 import {
   countOf,
   formatMinutes,

@@ -5,7 +5,7 @@ import type { Db } from '../database';
 import { RECORD_KINDS, recordKinds } from '../recordKinds';
 
 /** Enough to narrow the candidates; more would only slow the index down. */
-const MOST_TRIGRAMS = 12;
+const MAX_TRIGRAMS = 12;
 
 /** A short word with more trigram occurrences than this is frequent enough for a scan to fill a page early. */
 const MAX_OCCURRENCES = 2000;
@@ -70,7 +70,7 @@ async function planEntryQuery(
 ): Promise<EntryQueryBuilder> {
   const trigrams = words
     .flatMap(quotedTrigrams)
-    .slice(0, MOST_TRIGRAMS)
+    .slice(0, MAX_TRIGRAMS)
     .join(' AND ');
   if (trigrams) {
     return (scope, condition) => sql`

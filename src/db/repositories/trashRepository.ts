@@ -1,10 +1,11 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { firstLine } from '../../domain/text';
 import type { Instant } from '../../types/fields';
 import type { DeletableKind, DeletedItem, Page } from '../../types/views';
 import type { Db } from '../database';
 import { readPage } from '../paging';
-import { recordKinds } from '../recordKinds';
+import { recordKinds, type RecordTable } from '../recordKinds';
+import { hasRecords } from './recordRepository';
 
 const titles: Record<DeletableKind, SQL> = {
   project: sql`name`,
@@ -16,7 +17,34 @@ const titles: Record<DeletableKind, SQL> = {
   session: sql`(actualSec / 60) || ' min of focus'`,
 };
 
-/** What was deleted since then, latest first, without what went along with it. */
+/**
+ * A condition on `table`: the record was deleted as an orphan, after its parent,
+ * and that parent is not in Recently Deleted because it expired or was discarded.
+ */
+const hasUnrestorableParent = (
+  table: RecordTable,
+  since: Instant,
+): SQL => sql`exists (
+  select 1 from versions parent
+  where parent.id = ${table}.deletedWith and parent.kind in ('project', 'todo')
+    and parent.deletedAt != ${table}.deletedAt
+    and (parent.deletedAt <= ${since} or parent.deletedWith = parent.id))`;
+
+export async function isParentRestorable(
+  db: Db,
+  kind: DeletableKind,
+  id: string,
+  since: Instant,
+): Promise<boolean> {
+  const { table } = recordKinds[kind];
+  return !(await hasRecords(
+    db,
+    kind,
+    and(eq(table.id, id), hasUnrestorableParent(table, since)),
+  ));
+}
+
+/** What was deleted after `since`, latest first, without the records that a parent's restore includes. */
 export function listDeleted(
   db: Db,
   since: Instant,
@@ -24,9 +52,11 @@ export function listDeleted(
 ): Promise<Page<DeletedItem>> {
   const lists = (Object.keys(titles) as DeletableKind[]).map(kind => {
     const { table } = recordKinds[kind];
-    const onItsOwn =
-      'deletedWith' in table ? sql`deletedWith is null` : sql`true`;
-    return sql`select ${kind}, id, ${titles[kind]}, deletedAt from ${table} where deletedAt > ${since} and ${onItsOwn}`;
+    const isListed =
+      'deletedWith' in table
+        ? sql`(deletedWith is null or ${hasUnrestorableParent(table, since)})`
+        : sql`true`;
+    return sql`select ${kind}, id, ${titles[kind]}, deletedAt from ${table} where deletedAt > ${since} and ${isListed}`;
   });
   return readPage(limit, async size => {
     const rows = await db.values<[DeletableKind, string, string, Instant]>(

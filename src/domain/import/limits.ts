@@ -1,23 +1,25 @@
 import { UserError } from '../../types/errors';
+import { LIMITS, formatLimit } from '../../types/limits';
 
-export const MOST_BYTES = 100 * 1024 * 1024;
-export const MOST_RECORDS = 500_000;
+export const MAX_FILE_BYTES = LIMITS.fileMegabytes * 1024 * 1024;
 
 /** Cells, values and line ends. Real files reach another limit first; this one bounds a parser's memory. */
-const MOST_PIECES = 40 * MOST_RECORDS;
+const MOST_PIECES = 40 * LIMITS.fileRecords;
 const LONGEST_ROW = 5_000_000;
 const MOST_JSON_DEPTH = 200;
 
 export function refuseTooLarge(bytes: number, what = 'This file'): void {
-  if (bytes > MOST_BYTES) {
-    throw new UserError(`${what} is over 100 MB, the most that Furrow reads.`);
+  if (bytes > MAX_FILE_BYTES) {
+    throw new UserError(
+      `${what} is over ${LIMITS.fileMegabytes} MB, the most that Furrow reads.`,
+    );
   }
 }
 
 export function refuseTooMany(records: number, pieces = 0): void {
-  if (records > MOST_RECORDS || pieces > MOST_PIECES) {
+  if (records > LIMITS.fileRecords || pieces > MOST_PIECES) {
     throw new UserError(
-      'This file holds over 500,000 items, the most that Furrow reads.',
+      `This file holds over ${formatLimit(LIMITS.fileRecords)} items, the most that Furrow reads.`,
     );
   }
 }

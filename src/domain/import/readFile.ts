@@ -56,7 +56,7 @@ const unknownKind = (what: string): UserError =>
   );
 
 /** A backup is checked against the records' own rules, further up. */
-type Backup = { backup: Record<string, unknown> };
+type RawBackup = { backup: Record<string, unknown> };
 
 /** Null if none is that app's. */
 function findHeader(
@@ -80,7 +80,7 @@ function findHeader(
   return complete ?? null;
 }
 
-function readJson(text: string, context: ReadContext): Source | Backup {
+function readJson(text: string, context: ReadContext): Source | RawBackup {
   measureJson(text);
   let json: unknown;
   try {
@@ -120,7 +120,7 @@ function readText(
   name: string,
   bytes: Uint8Array,
   context: ReadContext,
-): Source | Backup {
+): Source | RawBackup {
   const text = decodeText(bytes);
   const content = text.trim();
   if (content === '') {
@@ -150,7 +150,7 @@ function readText(
   return readMarkdown(name, tidy(text), context);
 }
 
-function readZip(zip: Uint8Array, context: ReadContext): Source | Backup {
+function readZip(zip: Uint8Array, context: ReadContext): Source | RawBackup {
   const files = unzip(zip);
   const [only] = files;
   if (only && files.size === 1) {
@@ -191,7 +191,7 @@ export function readFile(
   name: string,
   bytes: Uint8Array,
   where: Omit<ReadContext, 'warnings'>,
-): Imported | Backup {
+): Imported | RawBackup {
   refuseTooLarge(bytes.length);
   const context = { ...where, warnings: new Warnings() };
   const source = isZip(bytes)

@@ -43,11 +43,7 @@ function ProjectPage({
   const project = query.data;
 
   // The segments share one list, so that switching keeps the header, the focus and a half-typed todo.
-  const todos = useTodoSegment(
-    id,
-    segment === 'todos',
-    project?.doneCount ?? 0,
-  );
+  const todos = useTodoSegment(id, segment === 'todos', project);
   const others = {
     notes: useNoteSegment(id, segment === 'notes'),
     resources: useResourceSegment(id, segment === 'resources'),

@@ -34,8 +34,12 @@ function DeletedCard({
     Math.max(0, Math.floor((clock.now() - deletedAt) / DAY_MS));
   const restore = (): Promise<boolean> =>
     run(async ({ trash }) => {
-      await trash.restore(kind, id);
-      showToast(`${capitalize(kind)} restored`);
+      const restoredKind = await trash.restore(kind, id);
+      showToast(
+        restoredKind === kind
+          ? `${capitalize(kind)} restored`
+          : `What held this ${kind} is gone, so it is now a quick note`,
+      );
     }, 'Couldn’t restore that. Please try again.');
 
   return (

@@ -2,7 +2,6 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
-import { LeftOffCard } from '../../components/Project/LeftOffCard';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenScroll } from '../../components/Screen/ScreenScroll';
 import { useOpenSheet } from '../../components/Sheet/SheetStack';
@@ -11,7 +10,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLastProjectId, useProject } from '../../hooks/useProject';
 import { useAppSelector, useSetting } from '../../hooks/useStore';
 import { Dial } from './components/Dial';
-import { NextStepOffer } from './components/NextStepOffer';
+import { LeftOffSection } from './components/LeftOffSection';
 import { TargetCard } from './components/TargetCard';
 import { TimerButtons } from './components/TimerButtons';
 import { styles } from './TimerScreen.styles';
@@ -23,13 +22,15 @@ export function TimerScreen(): ReactElement {
   const roundLength = useSetting('sessionsBeforeLong');
   const project = useProject(timer.projectId);
   const lastProjectId = useLastProjectId();
-  const place = `${(timer.cycleCount % roundLength) + 1} of ${roundLength}`;
+  const roundPosition = `${(timer.cycleCount % roundLength) + 1} of ${roundLength}`;
 
   return (
     <Screen
       narrow
       eyebrow={
-        timer.phase === 'focus' ? `Session ${place}` : `Next: session ${place}`
+        timer.phase === 'focus'
+          ? `Session ${roundPosition}`
+          : `Next: session ${roundPosition}`
       }
       title="Timer"
       actions={[
@@ -51,14 +52,10 @@ export function TimerScreen(): ReactElement {
           <Dial timer={timer} />
           <TimerButtons timer={timer} />
         </Card>
-        {timer.noteOfferedFor ? (
-          <NextStepOffer
-            key={timer.noteOfferedFor}
-            sessionId={timer.noteOfferedFor}
-          />
-        ) : (
-          project?.leftOff && <LeftOffCard {...project.leftOff} />
-        )}
+        <LeftOffSection
+          offeredSessionId={timer.noteOfferedFor}
+          leftOff={project?.leftOff}
+        />
       </ScreenScroll>
     </Screen>
   );

@@ -49,12 +49,14 @@ function TodoPage({ todo }: { todo: Todo }): ReactElement {
     todo.title,
     fields.todoTitle,
     ({ todos }, typed) => todos.rename(id, typed),
+    id,
   );
   const [done, toggle] = useTick(todo.done, ({ todos }, next) =>
     todos.setDone(id, next),
   );
   useScreenDiscardGuard(
     title.isInvalid && 'The new title can’t be saved as it is.',
+    title.reset,
   );
 
   const deleteTodo = async (): Promise<void> => {
@@ -72,7 +74,7 @@ function TodoPage({ todo }: { todo: Todo }): ReactElement {
       title="Todo"
       onBack={goBack}
       actions={[
-        ...(done
+        ...(done || project?.status === 'archived'
           ? []
           : [
               {

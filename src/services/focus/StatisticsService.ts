@@ -4,7 +4,8 @@ import {
   totalsByDay,
   totalsByProject,
 } from '../../db/repositories/sessionRepository';
-import { addDays, startOfWeek } from '../../domain/days';
+import { addDays } from '../../domain/days';
+import { weekOf } from '../../domain/periods';
 import { everyDay, streaksOf, sumTotals } from '../../domain/statistics';
 import type { Day } from '../../types/fields';
 import type { Settings } from '../../types/settings';
@@ -17,10 +18,8 @@ export class StatisticsService {
     today: Day,
     weekStart: Settings['weekStart'],
   ): Promise<FocusSummary> {
-    const first = startOfWeek(today, weekStart);
-    const days = await this.records.read(db =>
-      totalsByDay(db, first, addDays(first, 6)),
-    );
+    const { from, to } = weekOf(today, weekStart);
+    const days = await this.records.read(db => totalsByDay(db, from, to));
     return {
       today: sumTotals(days.filter(total => total.day === today)),
       week: sumTotals(days),

@@ -4,6 +4,7 @@ import { draftStep } from '../../domain/drafts';
 import { SORT_GAP } from '../../domain/ordering';
 import type { Step } from '../../types/records';
 import { reorder } from '../reorder';
+import { deleteChildrenIfOrphaned, saveTitle } from './textEdits';
 
 export class StepService {
   constructor(private readonly records: RecordStore) {}
@@ -15,7 +16,6 @@ export class StepService {
   /** Adds them at the end of the list. */
   add(todoId: string, ...titles: string[]): Promise<void> {
     return this.records.write(async writer => {
-      await writer.require('todo', todoId);
       const end = (await listSteps(writer.db, todoId)).at(-1)?.sortIndex ?? 0;
       await writer.save(
         'step',
@@ -23,14 +23,16 @@ export class StepService {
           draftStep({ todoId, title, sortIndex: end + (index + 1) * SORT_GAP }),
         ),
       );
+      await deleteChildrenIfOrphaned(writer, ['todo', todoId]);
     });
   }
 
-  update(
-    id: string,
-    changes: Partial<Pick<Step, 'title' | 'done'>>,
-  ): Promise<void> {
-    return this.records.write(writer => writer.update('step', id, changes));
+  rename(id: string, title: string): Promise<void> {
+    return this.records.write(writer => saveTitle(writer, 'step', id, title));
+  }
+
+  setDone(id: string, done: boolean): Promise<void> {
+    return this.records.write(writer => writer.update('step', id, { done }));
   }
 
   reorder(id: string, afterId: string | null): Promise<void> {

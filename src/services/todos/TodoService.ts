@@ -19,6 +19,7 @@ import type { Repeat, Todo } from '../../types/records';
 import type { Agenda, Page, TodoItem } from '../../types/views';
 import { reorder } from '../reorder';
 import { makeNextRepeat, takeBackNextRepeat } from './repeats';
+import { saveTitle } from './textEdits';
 
 export type NewTodo = Pick<Todo, 'title'> &
   Partial<Pick<Todo, 'id' | 'dueDate'>>;
@@ -66,7 +67,7 @@ export class TodoService {
   }
 
   rename(id: string, title: string): Promise<void> {
-    return this.records.write(writer => writer.update('todo', id, { title }));
+    return this.records.write(writer => saveTitle(writer, 'todo', id, title));
   }
 
   /** A repeat counts from the new date, and ends with no date. */

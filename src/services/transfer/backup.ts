@@ -6,8 +6,9 @@ import {
 } from '../../db/repositories/transferRepository';
 import { BACKUP_FORMAT, BACKUP_VERSION } from '../../domain/backupForm';
 import { dayAt } from '../../domain/days';
-import { MOST_BYTES, MOST_RECORDS } from '../../domain/import/limits';
+import { MAX_FILE_BYTES } from '../../domain/import/limits';
 import type { SharedFile } from '../../ports/Files';
+import { LIMITS } from '../../types/limits';
 import type { Services } from '../createServices';
 import {
   BATCH_RECORDS,
@@ -67,6 +68,7 @@ export const makeBackup = (
       name: `Furrow backup ${dayAt(clock.now(), clock)}.json`,
       mimeType: 'application/json',
       parts,
-      isPastLimits: bytes > MOST_BYTES || total + stored.length > MOST_RECORDS,
+      isPastLimits:
+        bytes > MAX_FILE_BYTES || total + stored.length > LIMITS.fileRecords,
     };
   });

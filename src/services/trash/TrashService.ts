@@ -1,12 +1,13 @@
 import { RETENTION_DAYS } from '../../constants/retention';
-import type { RecordOf } from '../../db/recordKinds';
 import type { RecordStore } from '../../db/recordStore';
 import {
   getLiveRecord,
   getRecords,
 } from '../../db/repositories/recordRepository';
-import { listDeleted } from '../../db/repositories/trashRepository';
-import { DAY_MS } from '../../domain/days';
+import {
+  isParentRestorable,
+  listDeleted,
+} from '../../db/repositories/trashRepository';
 import { LIVE } from '../../domain/drafts';
 import type { Clock } from '../../ports/Clock';
 import { UserError } from '../../types/errors';
@@ -16,15 +17,9 @@ import {
   planProjectDeletion,
   planRestoreCascade,
 } from './cascade';
-
-/** The parent without which a restored record would not show anywhere. */
-const parents: {
-  [K in DeletableKind]?: (record: RecordOf<K>) => ['project' | 'todo', string];
-} = {
-  todo: todo => ['project', todo.projectId],
-  resource: resource => ['project', resource.projectId],
-  step: step => ['todo', step.todoId],
-};
+import { getParent } from './parents';
+import { getRetentionStart } from './purge';
+import { restoreAsNote } from './restoreAsNote';
 
 export class TrashService {
   constructor(
@@ -33,13 +28,13 @@ export class TrashService {
   ) {}
 
   list(limit: number): Promise<Page<DeletedItem>> {
-    const since = this.clock.now() - RETENTION_DAYS * DAY_MS;
+    const since = getRetentionStart(this.clock.now());
     return this.records.read(db => listDeleted(db, since, limit));
   }
 
   remove<K extends DeletableKind>(kind: K, id: string): Promise<void> {
     if (kind === 'project') {
-      // Thousands of rows can follow, so they go as one batch that does not wait for renders.
+      // The cascade can revise thousands of rows, and a batch runs in parallel with rendering.
       return this.records.revise(planProjectDeletion(id, this.clock.now()));
     }
     return this.records.write(async writer => {
@@ -51,7 +46,11 @@ export class TrashService {
     });
   }
 
-  restore<K extends DeletableKind>(kind: K, id: string): Promise<void> {
+  /** Returns the kind that the record is restored as: a note, if its parent can't be restored. */
+  restore<K extends DeletableKind>(
+    kind: K,
+    id: string,
+  ): Promise<DeletableKind> {
     return this.records.write(async writer => {
       const [record] = await getRecords(writer.db, kind, [id]);
       if (!record) {
@@ -60,16 +59,28 @@ export class TrashService {
         );
       }
       if (record.deletedAt === null) {
-        return;
+        return kind;
       }
-      const parent = parents[kind]?.(record);
-      if (parent && !(await getLiveRecord(writer.db, ...parent))) {
+      const parent = getParent(kind, record);
+      if (!parent || (await getLiveRecord(writer.db, ...parent))) {
+        await writer.save(kind, [{ ...record, ...LIVE }]);
+        await writer.revise(planRestoreCascade(kind, [id]));
+        return kind;
+      }
+      if (
+        await isParentRestorable(
+          writer.db,
+          kind,
+          id,
+          getRetentionStart(writer.now),
+        )
+      ) {
         throw new UserError(
           `Its ${parent[0]} is deleted too. Restore that first.`,
         );
       }
-      await writer.save(kind, [{ ...record, ...LIVE }]);
-      await writer.revise(planRestoreCascade(kind, [id]));
+      await restoreAsNote(writer, kind, record);
+      return 'note';
     });
   }
 }

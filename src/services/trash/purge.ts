@@ -10,6 +10,7 @@ import {
 } from '../../db/repositories/versionRepository';
 import type { Writer } from '../../db/Writer';
 import { DAY_MS } from '../../domain/days';
+import type { Instant } from '../../types/fields';
 import {
   markerSchema,
   positionSchema,
@@ -17,6 +18,10 @@ import {
 } from '../../types/records';
 
 const BATCH_SIZE = 200;
+
+/** Deletions up to this instant have expired. */
+export const getRetentionStart = (now: Instant): Instant =>
+  now - RETENTION_DAYS * DAY_MS;
 
 /** Drops the rows, and notes in each one's entry what `remains` says of it. */
 async function dropToEntries(
@@ -70,7 +75,7 @@ export async function revivePositions(
 async function purgeBatch(writer: Writer): Promise<number> {
   const expired = await listExpired(
     writer.db,
-    writer.now - RETENTION_DAYS * DAY_MS,
+    getRetentionStart(writer.now),
     BATCH_SIZE,
   );
   for (const kind of RECORD_KINDS) {

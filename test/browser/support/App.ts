@@ -1,3 +1,4 @@
+import type { Event } from '@notifee/react-native';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 /** A Thursday. */
@@ -139,7 +140,13 @@ export class App {
       .evaluateAll(boxes => boxes.map(box => box.ariaLabel));
   }
 
-  async drag(handle: Locator, onto: Locator, holdMs = 350) {
+  async drag(handle: Locator, onto: Locator, holdMs?: number) {
+    await this.startDrag(handle, onto, holdMs);
+    await this.page.mouse.up();
+  }
+
+  /** Moves `handle` over `onto` and leaves the mouse button down. */
+  async startDrag(handle: Locator, onto: Locator, holdMs = 350) {
     await handle.hover();
     const [from, to] = [await handle.boundingBox(), await onto.boundingBox()];
     await this.page.mouse.down();
@@ -149,7 +156,6 @@ export class App {
       to.y + to.height / 2 + Math.sign(to.y - from.y) * 10,
       { steps: 30 },
     );
-    await this.page.mouse.up();
   }
 
   set(name: string, value: unknown) {

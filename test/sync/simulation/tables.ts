@@ -37,8 +37,34 @@ export function logWrites(sqlite) {
 const parseAll = (texts: string[]) =>
   Array.from(texts, text => JSON.parse(text));
 
+/** A cascade writes a todo's steps and note before the todo, and the ledger checks a child against its parent. */
+function orderParentsFirst(rows) {
+  const orderedRows = [];
+  for (const row of rows) {
+    const previousVersionIndex = orderedRows.findLastIndex(
+      other => keyOf(other) === keyOf(row),
+    );
+    const firstChildIndex = orderedRows.findIndex(
+      (other, index) =>
+        index > previousVersionIndex &&
+        row.type === 'todo' &&
+        other.todoId === row.id &&
+        other.writerId === row.writerId &&
+        isLive(other) === isLive(row),
+    );
+    orderedRows.splice(
+      firstChildIndex < 0 ? orderedRows.length : firstChildIndex,
+      0,
+      row,
+    );
+  }
+  return orderedRows;
+}
+
 export const takeWrites = sqlite =>
-  parseAll(sqlite.selectValues('delete from written returning row'));
+  orderParentsFirst(
+    parseAll(sqlite.selectValues('delete from written returning row')),
+  );
 
 export const allRows = sqlite =>
   Object.values(TABLES).flatMap(table =>

@@ -69,6 +69,17 @@ async function type(turn) {
   }
 }
 
+/** The todo was opened in an earlier event, so it may have been deleted since. */
+async function editOpenTodo({ app, device, dice, some, text }) {
+  const todoId = device.openTodoId ?? some('todo');
+  device.openTodoId = some('todo');
+  if (dice.chance(0.5)) {
+    await app.todos.rename(todoId, text);
+  } else {
+    await app.steps.add(todoId, text);
+  }
+}
+
 async function tick({ app, device, ledger, some }) {
   const todo = await app.todos.get(some('todo'));
   await app.todos.setDone(todo.id, !todo.done);
@@ -156,11 +167,12 @@ export const USER_ACTIONS = {
     ({ app, some }) => app.todos.move(some('todo'), some('project')),
   ],
   addStep: [3, ({ app, some, text }) => app.steps.add(some('todo'), text)],
-  editStep: [
+  renameStep: [
     1,
-    ({ app, some, text }) =>
-      app.steps.update(some('step'), { title: text, done: true }),
+    ({ app, some, text }) => app.steps.rename(some('step'), text),
   ],
+  tickStep: [1, ({ app, some }) => app.steps.setDone(some('step'), true)],
+  editOpenTodo: [4, editOpenTodo],
   reorderStep: [1, ({ app, some }) => app.steps.reorder(some('step'), null)],
   addResource: [
     1,

@@ -107,6 +107,13 @@ export async function judge(ledger: Ledger, devices) {
 export function judgePurge(devices, zone) {
   for (const { sqlite } of devices) {
     const rows = allRows(sqlite);
+    for (const id of sqlite.selectValues('select id from search_entries')) {
+      check(
+        rows.some(row => row.id === id),
+        'Left a search entry unpurged',
+        id,
+      );
+    }
     for (const row of rows) {
       const owner = rows.find(({ id }) => id === row.id);
       check(

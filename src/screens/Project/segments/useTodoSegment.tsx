@@ -20,7 +20,7 @@ import { usePaging } from '../../../hooks/usePaging';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { useTodosQuery } from '../../../redux/recordsApi';
 import { addTodos, reorderTodo } from '../../../redux/todoThunks';
-import type { TodoItem } from '../../../types/views';
+import type { ProjectSummary, TodoItem } from '../../../types/views';
 
 /** It stays mounted behind the other segments, and so keeps its text. */
 const AddTodo = memo(function AddTodoField({
@@ -42,7 +42,7 @@ const AddTodo = memo(function AddTodoField({
 export function useTodoSegment(
   projectId: string,
   isShown: boolean,
-  doneCount: number,
+  project: ProjectSummary | null | undefined,
 ): ScreenListProps {
   const run = useAction();
   const moveAndDelete = useMoveAndDelete('todo');
@@ -80,6 +80,7 @@ export function useTodoSegment(
     <TodoCard
       key={todo.id}
       todo={todo}
+      isArchived={project?.status === 'archived'}
       onTicked={onTicked}
       onHandlePress={showMenu}
     />
@@ -89,7 +90,9 @@ export function useTodoSegment(
     rows: [
       ...open.map(card),
       ...(done.length > 0
-        ? [<SectionHeading key="done">{`Done · ${doneCount}`}</SectionHeading>]
+        ? [
+            <SectionHeading key="done">{`Done · ${project?.doneCount ?? 0}`}</SectionHeading>,
+          ]
         : []),
       ...done.map(card),
     ],

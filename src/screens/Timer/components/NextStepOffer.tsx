@@ -5,21 +5,22 @@ import { Chip } from '../../../components/Chip';
 import { TextField } from '../../../components/Form/TextField';
 import { layout } from '../../../components/layout';
 import { useInlineEdit } from '../../../hooks/useInlineEdit';
-import { useTimerControls } from '../../../hooks/useTimer';
 import { fields } from '../../../types/fields';
 
 /** One optional line after a focus session, shown when the user comes back to the project. */
 export function NextStepOffer({
   sessionId,
+  onValidityChange,
+  onClose,
 }: {
   sessionId: string;
+  onValidityChange(isValid: boolean): void;
+  onClose(): void;
 }): ReactElement {
-  const send = useTimerControls();
   const line = useInlineEdit('', fields.sessionNote, ({ sessions }, note) =>
     sessions.setNote(sessionId, note),
   );
-  const close = (): void => send({ type: 'closeNoteOffer' });
-  const save = async (): Promise<unknown> => (await line.commit()) && close();
+  const save = async (): Promise<unknown> => (await line.commit()) && onClose();
 
   return (
     <Card>
@@ -33,7 +34,10 @@ export function NextStepOffer({
           fields.sessionNote.safeParse(line.text).error?.issues[0]?.message ??
           line.error
         }
-        onChangeText={line.setText}
+        onChangeText={text => {
+          line.setText(text);
+          onValidityChange(fields.sessionNote.safeParse(text).success);
+        }}
         onReturn={save}
       />
       <View style={layout.wrap}>
@@ -42,7 +46,7 @@ export function NextStepOffer({
           label="Not now"
           onPress={() => {
             line.reset();
-            close();
+            onClose();
           }}
         />
       </View>

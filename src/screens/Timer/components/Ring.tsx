@@ -15,8 +15,9 @@ function Arc({
 }: CircleProps & { circumference: number }): ReactElement {
   const length = useCountdown(
     useIsFocused(),
-    (leftSec, plannedSec) =>
-      ARC_STEP * Math.ceil((circumference * leftSec) / plannedSec / ARC_STEP),
+    (remainingSec, plannedSec) =>
+      ARC_STEP *
+      Math.ceil((circumference * remainingSec) / plannedSec / ARC_STEP),
   );
   return <Circle {...props} strokeDasharray={[length, circumference]} />;
 }

@@ -40,21 +40,30 @@ function StepRow({
 }): ReactElement {
   const remove = useDelete();
   const openSheet = useOpenSheet();
-  const edit = useInlineEdit(title, fields.todoTitle, ({ steps }, typed) =>
-    steps.update(id, { title: typed }),
+  const edit = useInlineEdit(
+    title,
+    fields.todoTitle,
+    ({ steps }, typed) => steps.rename(id, typed),
+    id,
   );
   const [done, toggle] = useTick(storedDone, ({ steps }, next) =>
-    steps.update(id, { done: next }),
+    steps.setDone(id, next),
   );
-  useScreenDiscardGuard(edit.isInvalid && UNSAVABLE);
+  useScreenDiscardGuard(edit.isInvalid && UNSAVABLE, edit.reset);
 
+  const deleteStep = async (): Promise<void> => {
+    // A rename that ran after the deletion would undo it.
+    await edit.commit();
+    edit.reset();
+    await remove('step', id);
+  };
   const items = [
     ...moves,
     {
       label: 'Delete',
       glyph: Trash,
       destructive: true,
-      onPress: () => remove('step', id),
+      onPress: deleteStep,
     },
   ];
   return (
@@ -90,18 +99,23 @@ const stepLines = z
   .transform(titles => titles.join('\n'));
 
 function AddStep({ todoId }: { todoId: string }): ReactElement {
-  const edit = useInlineEdit('', stepLines, async ({ steps }, title) => {
-    // Cleared first, so that the next step can be typed while this one is saved.
-    edit.reset();
-    await steps.add(todoId, ...filledLines(title)).catch(error => {
-      giveBack(title);
-      throw error;
-    });
-  });
+  const edit = useInlineEdit(
+    '',
+    stepLines,
+    async ({ steps }, title) => {
+      // Cleared first, so that the next step can be typed while this one is saved.
+      edit.reset();
+      await steps.add(todoId, ...filledLines(title)).catch(error => {
+        giveBack(title);
+        throw error;
+      });
+    },
+    `${todoId}:newStep`,
+  );
   const giveBack: (title: string) => void = useLatest(title =>
     edit.setText(`${title}\n${edit.text}`.trim()),
   );
-  useScreenDiscardGuard(edit.isInvalid && UNSAVABLE);
+  useScreenDiscardGuard(edit.isInvalid && UNSAVABLE, edit.reset);
 
   return (
     <>

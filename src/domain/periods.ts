@@ -1,6 +1,6 @@
-import type { Day } from '../../types/fields';
-import type { Settings } from '../../types/settings';
-import { addDays, startOfWeek } from '../days';
+import type { Day } from '../types/fields';
+import type { Settings } from '../types/settings';
+import { addDays, startOfWeek } from './days';
 
 /** Both days are included. */
 export interface Period {
