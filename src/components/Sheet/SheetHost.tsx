@@ -7,13 +7,14 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import { View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { RADIUS, SPACE, WIDTH } from '../../constants/tokens';
 import { useLatest } from '../../hooks/useLatest';
 import { themedStyles } from '../../hooks/useTheme';
 import { SheetLayer } from './SheetLayer';
 import { SheetStack, SheetStackContext, type SheetEntry } from './SheetStack';
-import { useRepositionPadding } from './useRepositionPadding';
+import { useRepositionSpacer } from './useRepositionSpacer';
 
 const OPEN_SPRING = {
   mass: 1,
@@ -38,7 +39,7 @@ function Panel({ entries }: { entries: SheetEntry[] }): ReactElement {
   const stack = useContext(SheetStackContext);
   const panel = useRef<ActionSheetRef>(null);
   const top = entries.at(-1) as SheetEntry;
-  const [paddingTop, onBackdropLayout] = useRepositionPadding();
+  const [spacerHeight, onBackdropLayout] = useRepositionSpacer();
 
   useEffect(() => {
     panel.current?.[top.isClosing ? 'hide' : 'show']();
@@ -64,7 +65,7 @@ function Panel({ entries }: { entries: SheetEntry[] }): ReactElement {
       defaultOverlayOpacity={0.5}
       openAnimationConfig={OPEN_SPRING}
       closeAnimationConfig={CLOSE_TIMING}
-      containerStyle={{ ...styles.sheet, paddingTop }}
+      containerStyle={styles.sheet}
       indicatorStyle={styles.grabber}
       backdropProps={{ ...BACKDROP, onLayout: onBackdropLayout }}
       onRequestClose={() => {
@@ -73,6 +74,7 @@ function Panel({ entries }: { entries: SheetEntry[] }): ReactElement {
       }}
       onClose={onHidden}
     >
+      <View style={{ height: spacerHeight }} />
       {entries.map(entry => (
         <SheetLayer key={entry.id} entry={entry} isTop={entry === top} />
       ))}

@@ -41,22 +41,14 @@ const parseAll = (texts: string[]) =>
 function orderParentsFirst(rows) {
   const orderedRows = [];
   for (const row of rows) {
-    const previousVersionIndex = orderedRows.findLastIndex(
-      other => keyOf(other) === keyOf(row),
-    );
-    const firstChildIndex = orderedRows.findIndex(
-      (other, index) =>
-        index > previousVersionIndex &&
-        row.type === 'todo' &&
-        other.todoId === row.id &&
-        other.writerId === row.writerId &&
-        isLive(other) === isLive(row),
-    );
-    orderedRows.splice(
-      firstChildIndex < 0 ? orderedRows.length : firstChildIndex,
-      0,
-      row,
-    );
+    const isChildInCascade = other =>
+      row.type === 'todo' &&
+      ['step', 'note'].includes(other.type) &&
+      other.writerId === row.writerId &&
+      isLive(other) === isLive(row);
+    const index =
+      orderedRows.findLastIndex(other => !isChildInCascade(other)) + 1;
+    orderedRows.splice(index, 0, row);
   }
   return orderedRows;
 }
