@@ -17,7 +17,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const ABOVE_TABS = 80;
-const TIMER_BAR_ROOM = 52;
+const TIMER_BAR_HEIGHT = 52;
 
 type ToastProps = ToastConfigParams<{ action?: ToastAction }>;
 
@@ -28,8 +28,10 @@ function ToastBody({
   hide,
 }: ToastProps): ReactElement {
   const styles = useStyles();
+  // The library reads `bottomOffset` only when it shows a toast, and the timer can start later.
+  const hasTimerBar = useAppSelector(state => state.timer.status !== 'idle');
   return (
-    <View style={styles.toast}>
+    <View style={[styles.toast, hasTimerBar && styles.aboveTimerBar]}>
       {type === 'error' && <Icon glyph={CircleAlert} tone="onFill" />}
       <LiveText
         variant="row"
@@ -68,12 +70,11 @@ const config: ToastConfig = {
 
 export function Toasts(): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  const hasTimerBar = useAppSelector(state => state.timer.status !== 'idle');
   return (
     <Toast
       config={config}
       position="bottom"
-      bottomOffset={bottom + ABOVE_TABS + (hasTimerBar ? TIMER_BAR_ROOM : 0)}
+      bottomOffset={bottom + ABOVE_TABS}
     />
   );
 }
@@ -89,5 +90,6 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.toast,
     boxShadow: '0 4px 16px #00000040',
   },
+  aboveTimerBar: { marginBottom: TIMER_BAR_HEIGHT },
   message: { flexShrink: 1, paddingVertical: 14 },
 }));

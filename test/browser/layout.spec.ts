@@ -118,3 +118,18 @@ test('a wide window adds the panel, which sizes, fills and resets the app', asyn
   await app.tap('Reset');
   await expect(app.button('Create your first project')).toBeVisible();
 });
+
+test('a toast moves above the timer bar when a timer starts', async ({
+  app,
+}) => {
+  await app.open({ sample: 'demo' });
+  await app.openProject('Launch');
+  await app.tap('Reorder Set the price');
+  await app.finish('Delete');
+  await app.tap('Start focus');
+  await app.go('Projects');
+  await app.button('Undo').hover();
+  const undoBox = await app.button('Undo').boundingBox();
+  const timerBarBox = await app.button(/Focus · Launch$/).boundingBox();
+  expect(undoBox.y + undoBox.height).toBeLessThan(timerBarBox.y);
+});
