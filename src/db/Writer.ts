@@ -54,7 +54,7 @@ export interface Contest<K extends RecordKind> {
   winner: Partial<RecordOf<K>>;
 }
 
-/** The one way that records are written. It lives for one transaction. */
+/** Stamps, stores, indexes and queues records. It lives for one transaction. */
 export class Writer {
   readonly change: Change = { kinds: new Set(), unsent: false };
   readonly db: Db;

@@ -12,8 +12,8 @@ export interface RecordStore {
   read: Database['read'];
   /** One transaction. Inside it, read through `writer.db`. */
   write<T>(job: (writer: Writer) => Promise<T>): Promise<T>;
-  /** Applies `revisions` in one transaction and one round trip. */
-  revise(revisions: readonly Revision[]): Promise<void>;
+  /** Applies the `revisions` of a deletion in one transaction and one round trip. A restore needs `Writer.revise`. */
+  deleteInBatch(revisions: readonly Revision[]): Promise<void>;
   /** Fires after each commit that changed something. */
   onChange: Subscribe<Change>;
 }
@@ -40,7 +40,7 @@ export function createRecordStore(
       }
       return result;
     },
-    async revise(revisions) {
+    async deleteInBatch(revisions) {
       const now = clock.now();
       await database.runBatch(
         revisions.flatMap(revision =>

@@ -39,7 +39,9 @@ export function useInlineEdit<T extends string | number>(
       return cachedText ? { text: cachedText, isSaved: false } : null;
     },
   );
-  const [error, setError] = useState<string>();
+  const [error, setError] = useState(() =>
+    typed ? describeError(schema.safeParse(typed.text).error) : undefined,
+  );
   const isMounted = useRef(true);
   // After a save, `stored` may lag behind it.
   const hasSaved = useRef(false);

@@ -29,6 +29,7 @@ test('an overlong title is still there after another tab closed its screen', asy
   await app.go('Home');
   await app.tap(/^Kitchen/, /^Order tiles/);
   await expect(app.field('Title')).toHaveValue(OVERLONG_TITLE);
+  await expect(app.text('Use 200 characters or fewer.')).toBeVisible();
 });
 
 test('an overlong title that was discarded does not come back', async ({

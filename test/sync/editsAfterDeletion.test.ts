@@ -1,3 +1,4 @@
+import { todoNoteId } from '../../src/domain/ids';
 import { liveTitles } from '../transfer/device';
 import { startPair, syncAll } from './support/devices';
 
@@ -34,6 +35,17 @@ describe('text saved after a pull has deleted its record', () => {
     expect(await liveTitles(ipad)).toEqual([]);
     await ipad.app.trash.restore('project', projectId);
     expect(await liveTitles(ipad)).toEqual(['Sow thinly']);
+  });
+
+  test('a title in a deleted project leaves the todo’s note deleted', async () => {
+    await phone.app.notes.save(
+      { id: todoNoteId(todoId), projectId, todoId },
+      { title: '', body: 'In rows' },
+      null,
+    );
+    await deleteOnPhone('project', projectId);
+    await ipad.app.todos.rename(todoId, 'Sow thinly');
+    expect(await ipad.bodies()).toEqual([]);
   });
 
   test('a step title restores the step', async () => {
@@ -73,6 +85,30 @@ describe('a todo added offline to a project whose deletion has expired', () => {
     expect(await listDeleted(ipad)).toEqual([]);
   });
 
+  test('keeps both texts when two devices restore different versions', async () => {
+    await ipad.app.trash.restore('todo', orphanId);
+    await syncAll(ipad, phone);
+    await phone.app.todos.rename(orphanId, 'Prune hard');
+    await phone.app.trash.restore('todo', orphanId);
+    expect(await phone.bodies()).toEqual([
+      'Prune\n- Apple\n- Pear',
+      'Prune hard',
+    ]);
+  });
+
+  test('continues in a second note when its steps exceed the note limit', async () => {
+    await ipad.app.steps.add(orphanId, ...Array(510).fill('x'.repeat(200)));
+    await ipad.app.trash.restore('todo', orphanId);
+    expect(await ipad.bodies()).toHaveLength(2);
+  });
+
+  test('does not leave a later step in Recently Deleted once it is restored', async () => {
+    ipad.clock.advance({ minutes: 1 });
+    await ipad.app.steps.add(orphanId, 'Plum');
+    await ipad.app.trash.restore('todo', orphanId);
+    expect(await listDeleted(ipad)).toEqual([]);
+  });
+
   test('makes one note when it is restored twice', async () => {
     await ipad.app.trash.restore('todo', orphanId);
     await phone.app.trash.restore('todo', orphanId);
@@ -95,4 +131,21 @@ test('a step added to a next repeat that another device discarded is listed in R
   ipad.clock.advance({ minutes: 1 });
   await syncAll(phone, ipad);
   expect(await listDeleted(ipad)).toMatchObject([{ title: 'Water' }]);
+});
+
+test('a todo deleted by itself is restored as a quick note once its project has expired', async () => {
+  await phone.app.trash.remove('project', projectId);
+  ipad.clock.advance({ days: 10 });
+  await ipad.app.trash.remove('todo', todoId);
+  await syncAll(phone, ipad);
+  ipad.clock.advance({ days: 25 });
+  await ipad.app.trash.restore('todo', todoId);
+  expect(await ipad.bodies()).toEqual(['Sow\n- Rake']);
+});
+
+test('a step for an unknown todo is refused', async () => {
+  await expect(phone.app.steps.add('unknown', 'Water')).rejects.toThrow(
+    'This todo has been deleted.',
+  );
+  expect(await liveTitles(phone, 'step')).toEqual(['Rake']);
 });

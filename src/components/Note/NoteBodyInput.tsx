@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useDraftSelector } from '../../hooks/useNoteDraft';
-import { NoteDraft } from '../../services/notes/NoteDraft';
+import type { NoteDraft } from '../../services/notes/NoteDraft';
 import { Input, type InputProps } from '../Form/Input';
 
 /** The only component that a keystroke in a note's text re-renders. */

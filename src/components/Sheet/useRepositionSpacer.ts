@@ -7,7 +7,7 @@ import type { LayoutChangeEvent } from 'react-native';
  * which happens only after the library has stored the new window height.
  */
 export function useRepositionSpacer(): [
-  padding: number,
+  spacerHeight: number,
   onBackdropLayout: (event: LayoutChangeEvent) => void,
 ] {
   const [spacerHeight, setSpacerHeight] = useState(0);

@@ -60,6 +60,16 @@ export async function dropSearchEntries(
   await db.delete(searchEntries).where(isAnyOf(searchEntries.id, ids));
 }
 
+const DEFAULT_AUTOMERGE = 4;
+
+async function setAutomerge(db: Db, segmentCount: number): Promise<void> {
+  await db.run(
+    sql.raw(
+      `insert into search_index (search_index, rank) values ('automerge', ${segmentCount})`,
+    ),
+  );
+}
+
 export async function dropRows(
   db: Db,
   kind: RecordKind,
@@ -68,7 +78,10 @@ export async function dropRows(
   const { table, searchText } = recordKinds[kind];
   await db.delete(table).where(isAnyOf(table.id, ids));
   if (searchText) {
+    // FTS5 would merge index segments for each deleted row. Later writes spread that work out.
+    await setAutomerge(db, 0);
     await dropSearchEntries(db, ids);
+    await setAutomerge(db, DEFAULT_AUTOMERGE);
   }
 }
 

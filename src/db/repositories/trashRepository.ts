@@ -1,11 +1,10 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { firstLine } from '../../domain/text';
 import type { Instant } from '../../types/fields';
 import type { DeletableKind, DeletedItem, Page } from '../../types/views';
 import type { Db } from '../database';
 import { readPage } from '../paging';
-import { recordKinds, type RecordTable } from '../recordKinds';
-import { hasRecords } from './recordRepository';
+import { recordKinds } from '../recordKinds';
 
 const titles: Record<DeletableKind, SQL> = {
   project: sql`name`,
@@ -17,31 +16,37 @@ const titles: Record<DeletableKind, SQL> = {
   session: sql`(actualSec / 60) || ' min of focus'`,
 };
 
-/**
- * A condition on `table`: the record was deleted as an orphan, after its parent,
- * and that parent is not in Recently Deleted because it expired or was discarded.
- */
-const hasUnrestorableParent = (
-  table: RecordTable,
-  since: Instant,
-): SQL => sql`exists (
-  select 1 from versions parent
-  where parent.id = ${table}.deletedWith and parent.kind in ('project', 'todo')
-    and parent.deletedAt != ${table}.deletedAt
-    and (parent.deletedAt <= ${since} or parent.deletedWith = parent.id))`;
+/** A condition on `versions`: a project or todo that is not in Recently Deleted because it expired or was discarded. */
+const isUnrestorableParent = (since: Instant): SQL =>
+  sql`kind in ('project', 'todo') and (deletedAt <= ${since} or deletedWith = id)`;
 
-export async function isParentRestorable(
+export async function isRestorable(
   db: Db,
-  kind: DeletableKind,
-  id: string,
+  parentId: string,
   since: Instant,
 ): Promise<boolean> {
+  const rows = await db.values(
+    sql`select 1 from versions where id = ${parentId} and ${isUnrestorableParent(since)}`,
+  );
+  return rows.length === 0;
+}
+
+function selectDeletedItems(kind: DeletableKind, since: Instant): SQL {
   const { table } = recordKinds[kind];
-  return !(await hasRecords(
-    db,
-    kind,
-    and(eq(table.id, id), hasUnrestorableParent(table, since)),
-  ));
+  const columns = sql`${kind}, id, ${titles[kind]}, deletedAt`;
+  if (!('deletedWith' in table)) {
+    return sql`select ${columns} from ${table} where deletedAt > ${since}`;
+  }
+  // The second query finds orphans: a cascade gives a child its parent's `deletedAt`, and a later pull does not.
+  return sql`
+    select ${columns} from ${table} where deletedAt > ${since} and deletedWith is null
+    union all
+    select ${columns} from (
+      select id as parentId, deletedAt as parentDeletedAt from versions
+      where id in (select distinct deletedWith from ${table} where deletedAt is not null)
+        and ${isUnrestorableParent(since)})
+    cross join ${table}
+    where deletedWith = parentId and deletedAt > ${since} and deletedAt != parentDeletedAt`;
 }
 
 /** What was deleted after `since`, latest first, without the records that a parent's restore includes. */
@@ -50,14 +55,9 @@ export function listDeleted(
   since: Instant,
   limit: number,
 ): Promise<Page<DeletedItem>> {
-  const lists = (Object.keys(titles) as DeletableKind[]).map(kind => {
-    const { table } = recordKinds[kind];
-    const isListed =
-      'deletedWith' in table
-        ? sql`(deletedWith is null or ${hasUnrestorableParent(table, since)})`
-        : sql`true`;
-    return sql`select ${kind}, id, ${titles[kind]}, deletedAt from ${table} where deletedAt > ${since} and ${isListed}`;
-  });
+  const lists = (Object.keys(titles) as DeletableKind[]).map(kind =>
+    selectDeletedItems(kind, since),
+  );
   return readPage(limit, async size => {
     const rows = await db.values<[DeletableKind, string, string, Instant]>(
       sql`${sql.join(lists, sql` union all `)} order by deletedAt desc limit ${size}`,

@@ -4,7 +4,7 @@ import { LIMITS, formatLimit } from '../../types/limits';
 export const MAX_FILE_BYTES = LIMITS.fileMegabytes * 1024 * 1024;
 
 /** Cells, values and line ends. Real files reach another limit first; this one bounds a parser's memory. */
-const MOST_PIECES = 40 * LIMITS.fileRecords;
+const MAX_TOKEN_COUNT = 40 * LIMITS.fileRecords;
 const LONGEST_ROW = 5_000_000;
 const MOST_JSON_DEPTH = 200;
 
@@ -17,7 +17,7 @@ export function refuseTooLarge(bytes: number, what = 'This file'): void {
 }
 
 export function refuseTooMany(records: number, pieces = 0): void {
-  if (records > LIMITS.fileRecords || pieces > MOST_PIECES) {
+  if (records > LIMITS.fileRecords || pieces > MAX_TOKEN_COUNT) {
     throw new UserError(
       `This file holds over ${formatLimit(LIMITS.fileRecords)} items, the most that Furrow reads.`,
     );

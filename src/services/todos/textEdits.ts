@@ -1,6 +1,9 @@
-import { getRecords } from '../../db/repositories/recordRepository';
+import {
+  getLiveRecord,
+  getRecords,
+} from '../../db/repositories/recordRepository';
 import { getVersions } from '../../db/repositories/versionRepository';
-import { Writer } from '../../db/Writer';
+import type { Writer } from '../../db/Writer';
 import { LIVE } from '../../domain/drafts';
 import { UserError } from '../../types/errors';
 import { planOrphanDeletion, planRestoreCascade } from '../trash/cascade';
@@ -17,7 +20,10 @@ export async function deleteChildrenIfOrphaned(
   const version = (await getVersions(writer.db, parentKind, [parentId])).get(
     parentId,
   );
-  if (version && version.deletedAt !== null) {
+  if (!version) {
+    throw new UserError(`This ${parentKind} has been deleted.`);
+  }
+  if (version.deletedAt !== null) {
     await writer.revise(planOrphanDeletion(parentKind, [parentId], writer.now));
   }
 }
@@ -35,8 +41,11 @@ export async function saveTitle<K extends 'todo' | 'step'>(
   }
   await writer.save(kind, [{ ...record, title, ...LIVE }]);
   const parent = getParent(kind, record);
-  if (parent && record.deletedAt !== null) {
+  if (!parent || record.deletedAt === null) {
+    return;
+  }
+  await deleteChildrenIfOrphaned(writer, parent);
+  if (await getLiveRecord(writer.db, kind, id)) {
     await writer.revise(planRestoreCascade(kind, [id]));
-    await deleteChildrenIfOrphaned(writer, parent);
   }
 }

@@ -115,7 +115,7 @@ type Owned = Version &
     Record<'projectId' | 'deletedProjectId' | 'deletedWith', string | null>
   >;
 
-/** A row in Recently Deleted has the edits made since the backup, unless the app itself withdrew it. */
+/** A row in Recently Deleted has the edits made since the backup, unless the app itself discarded it. */
 function laterOf<T extends Owned>(backedUp: T, deleted?: T): T {
   return !deleted ||
     deleted.deletedWith === deleted.id ||

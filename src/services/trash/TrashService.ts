@@ -5,7 +5,7 @@ import {
   getRecords,
 } from '../../db/repositories/recordRepository';
 import {
-  isParentRestorable,
+  isRestorable,
   listDeleted,
 } from '../../db/repositories/trashRepository';
 import { LIVE } from '../../domain/drafts';
@@ -35,7 +35,9 @@ export class TrashService {
   remove<K extends DeletableKind>(kind: K, id: string): Promise<void> {
     if (kind === 'project') {
       // The cascade can revise thousands of rows, and a batch runs in parallel with rendering.
-      return this.records.revise(planProjectDeletion(id, this.clock.now()));
+      return this.records.deleteInBatch(
+        planProjectDeletion(id, this.clock.now()),
+      );
     }
     return this.records.write(async writer => {
       const record = await getLiveRecord(writer.db, kind, id);
@@ -67,16 +69,12 @@ export class TrashService {
         await writer.revise(planRestoreCascade(kind, [id]));
         return kind;
       }
+      const [parentKind, parentId] = parent;
       if (
-        await isParentRestorable(
-          writer.db,
-          kind,
-          id,
-          getRetentionStart(writer.now),
-        )
+        await isRestorable(writer.db, parentId, getRetentionStart(writer.now))
       ) {
         throw new UserError(
-          `Its ${parent[0]} is deleted too. Restore that first.`,
+          `Its ${parentKind} is deleted too. Restore that first.`,
         );
       }
       await restoreAsNote(writer, kind, record);

@@ -1,12 +1,14 @@
 import { and, eq } from 'drizzle-orm';
 import { compact, sortBy } from 'es-toolkit/array';
-import { Writer } from '../../db/Writer';
+import type { Writer } from '../../db/Writer';
 import { recordKinds, type RecordOf } from '../../db/recordKinds';
 import { findRecords } from '../../db/repositories/recordRepository';
 import { steps } from '../../db/schema/records';
 import { draftNote } from '../../domain/drafts';
 import { derivedId } from '../../domain/ids';
+import { splitNote } from '../../domain/notes';
 import type { DeletableKind } from '../../types/views';
+import { discardFormerContents } from './cascade';
 
 async function getNoteBody<K extends DeletableKind>(
   { db }: Writer,
@@ -32,14 +34,17 @@ export async function restoreAsNote<K extends DeletableKind>(
   record: RecordOf<K>,
 ): Promise<void> {
   const body = await getNoteBody(writer, kind, record);
-  await writer.saveDerived('note', [
+  // With derived ids, two devices that restore the same text make one note.
+  const drafts = splitNote({ title: '', body }).map((part, index) =>
     draftNote({
-      id: derivedId('restored', record.id),
+      ...part,
+      id: derivedId('restored', record.id, body, index),
       projectId: null,
-      body,
       editedAt: writer.now,
     }),
-  ]);
+  );
+  await writer.saveDerived('note', drafts);
+  await discardFormerContents(writer, record.id);
   // With `deletedWith` set to its own id, it leaves Recently Deleted.
   await writer.save(kind, [{ ...record, deletedWith: record.id }]);
 }

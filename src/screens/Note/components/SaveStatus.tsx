@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text } from '../../../components/Text';
 import { useDraftSelector } from '../../../hooks/useNoteDraft';
-import { NoteDraft } from '../../../services/notes/NoteDraft';
+import type { NoteDraft } from '../../../services/notes/NoteDraft';
 
 export function SaveStatus({ draft }: { draft: NoteDraft }): ReactElement {
   const isSaved = useDraftSelector(draft, () => draft.isSaved);
