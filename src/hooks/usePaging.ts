@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { Page } from '../types/views';
 
-const FIRST_PAGE = 30;
+export const FIRST_PAGE_SIZE = 30;
 
 export interface Paging {
   limit: number;
@@ -11,8 +11,8 @@ export interface Paging {
 
 /** How many rows a list reads. It starts over when `listKey` changes. */
 export function usePaging(listKey = ''): Paging {
-  const [extended, setExtended] = useState({ listKey, limit: FIRST_PAGE });
-  const limit = extended.listKey === listKey ? extended.limit : FIRST_PAGE;
+  const [extended, setExtended] = useState({ listKey, limit: FIRST_PAGE_SIZE });
+  const limit = extended.listKey === listKey ? extended.limit : FIRST_PAGE_SIZE;
   return {
     limit,
     extend(page) {

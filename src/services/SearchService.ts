@@ -20,6 +20,12 @@ function toResult(
 export class SearchService {
   constructor(private readonly records: RecordStore) {}
 
+  /** Loads the index's structure and root pages into SQLite's cache, which the first query would otherwise wait for. */
+  async warmCache(): Promise<void> {
+    // A read error surfaces in the query that follows.
+    await this.find('the', 1).catch(() => undefined);
+  }
+
   async find(query: string, limit: number): Promise<SearchResults> {
     const words = searchWords(query);
     const hadWords = words.length > 0;

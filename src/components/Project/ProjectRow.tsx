@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/tokens';
 import { percentDone, progressLabel } from '../../domain/progress';
 import { countOf } from '../../domain/wording';
+import { usePrefetchProject } from '../../hooks/usePrefetchProject';
 import type { ProjectSummary } from '../../types/views';
 import { layout } from '../layout';
 import { ProgressBar } from '../ProgressBar';
@@ -58,8 +59,13 @@ export function ProjectRow({
   style,
   ...props
 }: TouchableProps & { project: ProjectSummary }): ReactElement {
+  const prefetchProject = usePrefetchProject();
   return (
-    <Touchable {...props} style={[layout.row, style]}>
+    <Touchable
+      {...props}
+      onPressIn={() => prefetchProject(project.id)}
+      style={[layout.row, style]}
+    >
       <Summary project={project} />
     </Touchable>
   );

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchField } from '../../components/Form/SearchField';
 import { pagedList } from '../../components/Screen/pagedList';
@@ -8,14 +8,21 @@ import { Screen } from '../../components/Screen/Screen';
 import { ScreenList } from '../../components/Screen/ScreenList';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePaging } from '../../hooks/usePaging';
+import { useServices } from '../../hooks/useStore';
 import { useSearchQuery } from '../../redux/recordsApi';
 import { ResultCard } from './components/ResultCard';
+import { useOpenResult } from './useOpenResult';
 
 export function SearchScreen(): ReactElement {
   const { goBack } = useAppNavigation();
   const [query, setQuery] = useState('');
   const paging = usePaging(query);
   const results = useSearchQuery({ query, limit: paging.limit });
+  const openResult = useOpenResult();
+  const { search } = useServices();
+  useEffect(() => {
+    search.warmCache();
+  }, [search]);
 
   return (
     <Screen
@@ -36,7 +43,9 @@ export function SearchScreen(): ReactElement {
         {...pagedList(
           results,
           paging,
-          (result, index) => <ResultCard key={index} result={result} />,
+          (result, index) => (
+            <ResultCard key={index} result={result} onPress={openResult} />
+          ),
           results.data?.hadWords ? (
             <EmptyState
               glyph={SearchX}

@@ -10,12 +10,9 @@ import { Card } from '../../../components/Card';
 import type { Glyph } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { layout } from '../../../components/layout';
-import { useResourceActions } from '../../../components/Resource/useResourceActions';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { joinDetails } from '../../../domain/wording';
-import { useAction } from '../../../hooks/useAction';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type {
   SearchableKind,
   SearchResult,
@@ -31,36 +28,14 @@ const GLYPHS: Record<SearchableKind, Glyph> = {
   resource: Link,
 };
 
-function useOpenResult(): (result: SearchResult) => void {
-  const { navigate } = useAppNavigation();
-  const { showMenu } = useResourceActions();
-  const run = useAction();
-
-  return ({ kind, id, projectId, todoId }) => {
-    if (todoId) {
-      navigate('Todo', { id: todoId });
-    } else if (kind === 'note' || projectId === null) {
-      navigate('Note', { id, projectId });
-    } else if (kind === 'project') {
-      navigate('Project', { id });
-    } else {
-      navigate('Project', { id: projectId, segment: 'resources' });
-      run(
-        ({ resources }) =>
-          resources.get(id).then(resource => resource && showMenu(resource)),
-        'Couldn’t open that.',
-      );
-    }
-  };
-}
-
 export const ResultCard = memo(function PressableResult({
   result,
+  onPress,
 }: {
   result: SearchResult;
+  onPress(result: SearchResult): void;
 }): ReactElement {
   const styles = useStyles();
-  const open = useOpenResult();
   const { kind, done } = result;
 
   const withMarks = (runs: TextRun[]): ReactNode =>
@@ -75,7 +50,7 @@ export const ResultCard = memo(function PressableResult({
     );
 
   return (
-    <Touchable onPress={() => open(result)}>
+    <Touchable onPress={() => onPress(result)}>
       <Card style={layout.row}>
         <IconTile glyph={GLYPHS[kind]} size={40} />
         <View style={layout.lines}>
