@@ -38,7 +38,7 @@ function DeletedCard({
       showToast(
         restoredKind === kind
           ? `${capitalize(kind)} restored`
-          : `What held this ${kind} is gone, so it is now a quick note`,
+          : 'Restored as a quick note, since its project or todo is gone',
       );
     }, 'Couldn’t restore that. Please try again.');
 
