@@ -70,9 +70,10 @@ export async function upsertRows<T extends SQLiteTable>(
         .join(),
     );
 
+  // `json_each` serialises `value` again for each column that reads it, so each row is materialised once.
   await db.run(sql`
+    with input as materialized (select jsonb(value) as value from json_each(${JSON.stringify(values)}))
     insert into ${table} (${list(name => name)})
-    select ${list((_, index) => `value ->> ${index}`)}
-    from json_each(${JSON.stringify(values)}) where true
+    select ${list((_, index) => `value ->> ${index}`)} from input where true
     on conflict do update set ${list(name => `${name} = excluded.${name}`)} where ${onlyIf}`);
 }

@@ -7,10 +7,9 @@ import {
   listSetAside,
 } from '../../db/repositories/syncRepository';
 import type { ChangedKind } from '../../db/Writer';
-import type { SyncRecord } from '../../ports/SyncStore';
 import type { SettingRecord, SettingsService } from '../SettingsService';
 import { merge } from './merge';
-import { decode } from './wireFormat';
+import { decode, type DecodedRecord } from './wireFormat';
 
 const PAGE_SIZE = 200;
 
@@ -23,11 +22,12 @@ export class Inbox {
 
   /** Returns how many could be read. `alongWith` is committed together with them. */
   async receive(
-    stored: SyncRecord[],
+    records: DecodedRecord[],
     alongWith?: (db: Db) => Promise<void>,
   ): Promise<number> {
-    const latest = uniqBy([...stored].reverse(), ({ key }) => key).reverse();
-    const decoded = latest.map(decode);
+    const decoded = uniqBy([...records].reverse(), item =>
+      'stored' in item ? item.stored.key : item.key,
+    ).reverse();
     const readable = decoded.filter(item => 'record' in item);
     const unreadable = decoded.filter(item => 'stored' in item);
     const byKind = groupBy(readable, ({ entry }) => entry.kind);
@@ -57,7 +57,7 @@ export class Inbox {
     const page = await this.records.read(db =>
       listSetAside(db, afterKey, PAGE_SIZE),
     );
-    const readable = page.filter(stored => 'record' in decode(stored));
+    const readable = page.map(decode).filter(item => 'record' in item);
     if (readable.length > 0) {
       await this.receive(readable);
     }

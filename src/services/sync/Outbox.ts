@@ -218,7 +218,9 @@ export class Outbox {
     });
     const merged =
       conflicts.length > 0
-        ? await this.inbox.receive(conflicts.map(({ current }) => current))
+        ? await this.inbox.receive(
+            conflicts.map(({ current }) => decode(current)),
+          )
         : 0;
     const resolved = merged + retagged.length;
     tally.saved += saved.length;

@@ -1,4 +1,3 @@
-import { sumBy } from 'es-toolkit/math';
 import type { RecordStore } from '../../db/recordStore';
 import {
   getBinding,
@@ -18,9 +17,12 @@ import { GuardedStore, isFailure } from './GuardedStore';
 import { Inbox } from './Inbox';
 import { settleOrphans } from './orphans';
 import { Outbox } from './Outbox';
+import { decode, type DecodedRecord } from './wireFormat';
 
-/** About 1,500 todos. The screens wait while they are stored. */
-const CHARACTERS_AT_ONCE = 500_000;
+/** About 3,000 todos. Reads wait while a batch is stored. */
+const MAX_BATCH_CHARACTERS = 1_000_000;
+
+type DecodedPage = Omit<PullPage, 'records'> & { records: DecodedRecord[] };
 
 /** One cycle of sync. The caller makes sure that two never overlap. */
 export class SyncEngine {
@@ -94,7 +96,7 @@ export class SyncEngine {
     });
     for (;;) {
       const { storeId, records, cursor, more } = pages;
-      // The next pages travel while these are stored. Their failure is met below.
+      // The next pages are fetched and decoded while SQLite stores these. `await next` handles a failure.
       const next = more ? this.fetchPages(cursor, storeId) : null;
       next?.catch(() => undefined);
       if (cursor !== since) {
@@ -115,21 +117,24 @@ export class SyncEngine {
   private async fetchPages(
     since: string | null,
     storeId: string | null,
-  ): Promise<PullPage> {
-    let pages = await this.store.pull(since, storeId);
-    while (
-      pages.more &&
-      sumBy(pages.records, ({ payload }) => payload.length) < CHARACTERS_AT_ONCE
-    ) {
-      // What has arrived is kept. A failure that lasts meets the next call.
-      const next = await this.store
-        .pull(pages.cursor, pages.storeId)
-        .catch(() => null);
-      if (!next) {
-        break;
+  ): Promise<DecodedPage> {
+    const records: DecodedRecord[] = [];
+    let characterCount = 0;
+    let page = await this.store.pull(since, storeId);
+    for (;;) {
+      for (const record of page.records) {
+        records.push(decode(record));
+        characterCount += record.payload.length;
       }
-      pages = { ...next, records: [...pages.records, ...next.records] };
+      // After a failure, the pages so far are returned. If it persists, the next call throws it.
+      const nextPage =
+        page.more && characterCount < MAX_BATCH_CHARACTERS
+          ? await this.store.pull(page.cursor, page.storeId).catch(() => null)
+          : null;
+      if (!nextPage) {
+        return { ...page, records };
+      }
+      page = nextPage;
     }
-    return pages;
   }
 }

@@ -39,6 +39,8 @@ export interface Unreadable {
   isNewerFormat?: boolean;
 }
 
+export type DecodedRecord = Readable | Unreadable;
+
 export const keyOf = ({ kind, id }: Pick<Entry, 'kind' | 'id'>): string =>
   `${kind}:${id}`;
 
@@ -70,7 +72,7 @@ function schemaFor({
   return name && (purged ? markerSchema : recordKinds[name].schema);
 }
 
-export function decode(stored: SyncRecord): Readable | Unreadable {
+export function decode(stored: SyncRecord): DecodedRecord {
   const [, json] = attempt((): unknown => JSON.parse(stored.payload));
   const envelope = envelopeSchema.safeParse(json).data;
   if (
