@@ -1,3 +1,4 @@
+import { throttle } from 'es-toolkit/function';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
@@ -9,6 +10,9 @@ import { LiveText } from '../LiveText';
 import { ProgressBar } from '../ProgressBar';
 import { useCurrentSheet } from '../Sheet/SheetStack';
 import { Text } from '../Text';
+
+/** Each update re-renders the sheet, and the task's next statement waits for that. */
+const PROGRESS_INTERVAL_MS = 200;
 
 class Cancelled extends Error {}
 
@@ -73,12 +77,13 @@ export function useLongTask(): LongTask {
         return;
       }
       const { signal } = (running.current = new AbortController());
+      const showProgress = throttle(setShown, PROGRESS_INTERVAL_MS);
       const report: Progress = share => {
         if (signal.aborted) {
           throw new Cancelled();
         }
         guard.current = cancel;
-        setShown({ label, percent: Math.floor(share * 100) });
+        showProgress({ label, percent: Math.floor(share * 100) });
       };
       clearFailure();
       await run(
@@ -92,6 +97,7 @@ export function useLongTask(): LongTask {
       );
       running.current = null;
       guard.current = null;
+      showProgress.cancel();
       setShown(null);
     },
   };
