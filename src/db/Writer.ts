@@ -33,7 +33,7 @@ import {
 import { buildRevisionStatements, type Revision } from './revisions';
 
 /** Small enough that preparing one batch never holds up a frame for long. */
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 1000;
 
 export type DraftOf<K extends RecordKind> = Draft<RecordOf<K>> & { id: string };
 

@@ -1,8 +1,8 @@
 import type { ChangedKind } from '../../db/Writer';
 
 // Each batch waits for the database, which lets the screen draw and Cancel be pressed.
-export const BATCH_RECORDS = 500;
-const BATCH_CHARACTERS = 200_000;
+export const BATCH_RECORDS = 1000;
+const BATCH_CHARACTERS = 400_000;
 
 /** Is told the share done, from 0 to 1. If it throws, the work stops and nothing has changed. */
 export type Progress = (share: number) => void;
