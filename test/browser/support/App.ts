@@ -1,4 +1,3 @@
-import type { Event } from '@notifee/react-native';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 /** A Thursday. */

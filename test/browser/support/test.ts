@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
 import { App } from './App';
 
@@ -19,15 +18,24 @@ export const test = base.extend<{ app: App }>({
   },
 });
 
-export async function expectAccessible(page: Page, what: string) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-    .analyze();
-  const found = violations.flatMap(({ id, nodes }) =>
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+export async function expectAccessible(page: Page, screenName: string) {
+  // Loading axe takes longer than running it, so each page loads it once.
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+  }
+  const violations = await page.evaluate(async runOnly => {
+    const results = await window.axe.run({
+      runOnly,
+      resultTypes: ['violations'],
+    });
+    return results.violations;
+  }, WCAG_TAGS);
+  const messages = violations.flatMap(({ id, nodes }) =>
     nodes.map(
       node => `${id}: ${node.html.slice(0, 160)} ${node.failureSummary}`,
     ),
   );
-  expect.soft(found, what).toEqual([]);
+  expect.soft(messages, screenName).toEqual([]);
 }
