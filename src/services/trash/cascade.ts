@@ -30,9 +30,9 @@ type IdSet = string[] | SQL;
 
 // Each plan lists children before their parent, because revising a parent takes it out of its subquery.
 
-/** Omitting the todos that have no steps or note keeps the set that SQLite builds for `in` small. */
-const selectParentTodoIds = (where: SQL | undefined): SQL => sql`
-  select id from todos where ${where} and (
+/** The live todos of `projectIds`. Omitting those with no steps or note keeps the set that SQLite builds for `in` small. */
+const selectParentTodoIds = (projectIds: IdSet): SQL => sql`
+  select id from todos where ${isAnyOf(todos.projectId, projectIds)} and deletedAt is null and (
     exists (select 1 from steps s where s.todoId = todos.id) or
     exists (select 1 from notes n where n.todoId = todos.id))`;
 
@@ -76,19 +76,9 @@ export function planOrphanDeletion(
   if (parentKind === 'todo') {
     return [planChildDeletion('step', steps.todoId, parentIds, deletedAt)];
   }
-  const todoDeletion = planChildDeletion(
-    'todo',
-    todos.projectId,
-    parentIds,
-    deletedAt,
-  );
   return [
-    ...planOrphanDeletion(
-      'todo',
-      selectParentTodoIds(todoDeletion.where),
-      deletedAt,
-    ),
-    todoDeletion,
+    ...planOrphanDeletion('todo', selectParentTodoIds(parentIds), deletedAt),
+    planChildDeletion('todo', todos.projectId, parentIds, deletedAt),
     planChildDeletion('resource', resources.projectId, parentIds, deletedAt),
   ];
 }
@@ -97,7 +87,7 @@ const planTodoContentsDeletion = (
   todoIds: IdSet,
   deletedAt: Instant,
 ): Revision[] => [
-  planChildDeletion('step', steps.todoId, todoIds, deletedAt),
+  ...planOrphanDeletion('todo', todoIds, deletedAt),
   planChildDeletion('note', notes.todoId, todoIds, deletedAt),
 ];
 
@@ -110,19 +100,14 @@ function planProjectContentsDeletion(
   projectIds: IdSet,
   deletedAt: Instant,
 ): Revision[] {
-  const todoDeletion = planChildDeletion(
-    'todo',
-    todos.projectId,
-    projectIds,
-    deletedAt,
-  );
   return [
-    ...planTodoContentsDeletion(
-      selectParentTodoIds(todoDeletion.where),
+    planChildDeletion(
+      'note',
+      notes.todoId,
+      selectParentTodoIds(projectIds),
       deletedAt,
     ),
-    todoDeletion,
-    planChildDeletion('resource', resources.projectId, projectIds, deletedAt),
+    ...planOrphanDeletion('project', projectIds, deletedAt),
     planChildDeletion(
       'note',
       notes.projectId,
